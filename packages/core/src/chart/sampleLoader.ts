@@ -1,0 +1,98 @@
+/** Reads a drive's chunks in small steps, those on screen first, so that an open chart stays responsive. */
+import { addChunk } from '../drives/driveSamples';
+import type { ChunkReader } from '../drives/sampleChunk';
+import { getChunkSampleCount } from '../drives/sampleTiming';
+import { createSampleLoadState, findPendingChunkIndex, type SampleLoadState } from './sampleLoadState';
+import { getFullViewport, type TimeRange } from './viewport';
+
+export interface SampleLoaderDependencies {
+  sampleCount: number;
+  readChunks: ChunkReader;
+  /** The most chunks that one step reads and copies. */
+  chunksPerRead: number;
+  /** Resolves in a later task, after pending input and rendering. */
+  yieldToEventLoop: () => Promise<void>;
+}
+
+export interface SampleLoader {
+  getState: () => SampleLoadState;
+  subscribe: (listener: () => void) => () => void;
+  /** Loads the chunks of `ranges`, in that order, before any other. */
+  prioritizeRanges: (ranges: readonly TimeRange[]) => void;
+  /** Starts loading, or resumes after `stop` or an error. Resolves when loading ends, and never rejects. */
+  start: () => Promise<void>;
+  /** Starts no further read. */
+  stop: () => void;
+}
+
+export function createSampleLoader(dependencies: SampleLoaderDependencies): SampleLoader {
+  const { sampleCount, readChunks, chunksPerRead, yieldToEventLoop } = dependencies;
+  const listeners = new Set<() => void>();
+  let state = createSampleLoadState(sampleCount);
+  let priorityRanges: readonly TimeRange[] = [];
+  let isStopped = false;
+  let activeRun: Promise<void> | null = null;
+
+  function updateState(changes: Partial<SampleLoadState>): void {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  function findNextChunkIndex(): number | null {
+    const ranges = [...priorityRanges, getFullViewport(sampleCount)];
+    return ranges.map((range) => findPendingChunkIndex(state, range)).find((index) => index !== null) ?? null;
+  }
+
+  async function loadChunksFrom(firstChunkIndex: number): Promise<void> {
+    const chunkStatuses = [...state.chunkStatuses];
+    let chunkCount = 1;
+    while (chunkCount < chunksPerRead && chunkStatuses[firstChunkIndex + chunkCount] === 'pending') {
+      chunkCount += 1;
+    }
+    const chunks = await readChunks(firstChunkIndex, chunkCount);
+    for (let offset = 0; offset < chunkCount; offset += 1) {
+      const chunkIndex = firstChunkIndex + offset;
+      const chunk = chunks[offset];
+      // A chunk of another length would overwrite samples of the next one.
+      const isIntact = chunk?.sampleCount === getChunkSampleCount(chunkIndex, sampleCount);
+      if (isIntact) addChunk(state.samples, chunkIndex, chunk);
+      chunkStatuses[chunkIndex] = isIntact ? 'loaded' : 'damaged';
+    }
+    updateState({ chunkStatuses });
+  }
+
+  async function loadPendingChunks(): Promise<void> {
+    for (let index = findNextChunkIndex(); index !== null && !isStopped; index = findNextChunkIndex()) {
+      await loadChunksFrom(index);
+      await yieldToEventLoop();
+    }
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    prioritizeRanges(ranges) {
+      priorityRanges = ranges;
+    },
+    start() {
+      isStopped = false;
+      if (state.error !== null) updateState({ error: null });
+      activeRun ??= loadPendingChunks().then(
+        () => {
+          activeRun = null;
+        },
+        (cause: unknown) => {
+          activeRun = null;
+          updateState({ error: cause instanceof Error ? cause : new Error('readChunks failed', { cause }) });
+        },
+      );
+      return activeRun;
+    },
+    stop() {
+      isStopped = true;
+    },
+  };
+}
