@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { finiteNumberSchema } from '../api/fields';
-import { sampleCountSchema } from './sampleTiming';
+import { SAMPLE_INTERVAL_MS, sampleCountSchema } from './sampleTiming';
 
 export const MAX_ROUTE_POINT_COUNT = 2_000;
 
@@ -29,3 +29,6 @@ export const routeSchema = v.pipe(
 
 export type RoutePoint = v.InferOutput<typeof routePointSchema>;
 export type Route = RoutePoint[][];
+
+/** Fixes further apart than this are not joined: the route breaks and the map marker is hidden between them. */
+export const MAX_FIX_GAP_SAMPLE_COUNT = 3_000 / SAMPLE_INTERVAL_MS;

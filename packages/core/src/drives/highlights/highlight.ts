@@ -29,7 +29,6 @@ export const highlightSchema = v.variant('kind', [
     ...intervalEntries,
     startRpm: finiteNumberSchema,
     endRpm: finiteNumberSchema,
-    gear: v.nullable(finiteNumberSchema),
     peakBoost: v.nullable(finiteNumberSchema),
     leanestAfr: v.nullable(finiteNumberSchema),
     leanestLambda: v.nullable(finiteNumberSchema),

@@ -23,9 +23,16 @@ const REQUIRED_COLUMN_KEYS: Record<CheckKey, ColumnKey[]> = {
 
 export const skippedChecksSchema = v.pipe(v.array(v.picklist(CHECK_KEYS)), v.maxLength(CHECK_KEYS.length));
 
-/** Returns the checks that need a column of which `samples` has no value. */
+function hasSensor(samples: DriveSamples, columnKey: ColumnKey): boolean {
+  const column = samples.columns[columnKey];
+  if (column === undefined) return false;
+  // A car without an oil pressure sensor sends 0, which is a valid value.
+  return columnKey !== 'oilPress' || column.some((pressure) => pressure > 0);
+}
+
+/** Returns the checks that need a sensor of which `samples` has no reading. */
 export function findSkippedChecks(samples: DriveSamples): CheckKey[] {
   return CHECK_KEYS.filter((checkKey) =>
-    REQUIRED_COLUMN_KEYS[checkKey].some((columnKey) => samples.columns[columnKey] === undefined),
+    REQUIRED_COLUMN_KEYS[checkKey].some((columnKey) => !hasSensor(samples, columnKey)),
   );
 }

@@ -1,0 +1,53 @@
+import { type DriveSamples, getSampleValue } from '../driveSamples';
+import { getRangeStatistics } from '../rangeStatistics';
+import { findRuns, getFullRange, getRangeDurationMs, type SampleRange } from '../sampleRanges';
+import { roundToStoredPrecision } from '../../telemetry/channels';
+import type { PullHighlight } from './highlight';
+import { toHighlightInterval } from './highlightInterval';
+import { findLargestRpmRise } from './rpmRise';
+
+const MIN_THROTTLE_PERCENT = 85;
+const MIN_DURATION_MS = 1_500;
+const MIN_RPM_GAIN = 800;
+
+/** Below this boost, the wideband sensor still reads the fuel cut of the preceding gear change. */
+const UNDER_BOOST_BAR = 0.5;
+
+function findLeanestMixture(
+  samples: DriveSamples,
+  channelKey: 'afr' | 'lambda',
+  range: SampleRange,
+): number | null {
+  const boostRuns = findRuns(range, (index) => (samples.columns.boost?.[index] ?? NaN) > UNDER_BOOST_BAR);
+  const maxima = boostRuns.flatMap((run) => getRangeStatistics(samples, channelKey, run)?.max ?? []);
+  return maxima.length === 0 ? null : Math.max(...maxima);
+}
+
+function getIatRise(samples: DriveSamples, range: SampleRange): number | null {
+  const firstIat = getSampleValue(samples, 'iat', range.startIndex);
+  const statistics = getRangeStatistics(samples, 'iat', range);
+  if (firstIat === null || statistics === null) return null;
+  return roundToStoredPrecision('iat', statistics.max - firstIat);
+}
+
+export function findPulls(samples: DriveSamples): PullHighlight[] {
+  const { tps, rpm } = samples.columns;
+  if (tps === undefined || rpm === undefined) return [];
+
+  return findRuns(getFullRange(samples), (index) => (tps[index] ?? NaN) >= MIN_THROTTLE_PERCENT)
+    .filter((run) => getRangeDurationMs(run) >= MIN_DURATION_MS)
+    .flatMap((run) => {
+      const rise = findLargestRpmRise(rpm, run);
+      if (rise === null || rise.endRpm - rise.startRpm < MIN_RPM_GAIN) return [];
+      return {
+        kind: 'fullThrottlePull',
+        ...toHighlightInterval(run, rise.endIndex - 1),
+        startRpm: rise.startRpm,
+        endRpm: rise.endRpm,
+        peakBoost: getRangeStatistics(samples, 'boost', run)?.max ?? null,
+        leanestAfr: findLeanestMixture(samples, 'afr', run),
+        leanestLambda: findLeanestMixture(samples, 'lambda', run),
+        iatRise: getIatRise(samples, run),
+      };
+    });
+}
