@@ -2,16 +2,16 @@
 import { addChunk } from '../drives/driveSamples';
 import type { ChunkReader } from '../drives/sampleChunk';
 import { getChunkSampleCount } from '../drives/sampleTiming';
+import type { YieldToEventLoop } from '../drives/yieldToEventLoop';
 import { createSampleLoadState, findPendingChunkIndex, type SampleLoadState } from './sampleLoadState';
 import { getFullViewport, type TimeRange } from './viewport';
 
-export interface SampleLoaderDependencies {
+interface SampleLoaderDependencies {
   sampleCount: number;
   readChunks: ChunkReader;
   /** The most chunks that one step reads and copies. */
   chunksPerRead: number;
-  /** Resolves in a later task, after pending input and rendering. */
-  yieldToEventLoop: () => Promise<void>;
+  yieldToEventLoop: YieldToEventLoop;
 }
 
 export interface SampleLoader {

@@ -1,0 +1,45 @@
+import { buildMinMaxOverview, toDriveSamples } from '../../test/chartFixtures';
+import type { AlertEvent } from '../alerts/alertEvent';
+import { getDefaultLaneKeys, getRecordedChannels, toggleLaneKey } from './chartChannels';
+
+const OVERVIEW = buildMinMaxOverview(
+  toDriveSamples({ battery: [13.9], gear: [3], oilTemp: [NaN], boost: [1], rpm: [900] }),
+);
+
+describe('getRecordedChannels', () => {
+  it('offers only the channels with data', () => {
+    expect(getRecordedChannels(OVERVIEW)).toEqual({
+      mainKeys: ['rpm', 'boost', 'battery'],
+      extraKeys: ['gear'],
+    });
+  });
+});
+
+describe('getDefaultLaneKeys', () => {
+  it('takes the first recorded channels', () => {
+    expect(getDefaultLaneKeys(OVERVIEW, [], 2)).toEqual(['rpm', 'boost']);
+  });
+
+  it('includes a channel that raised an alert', () => {
+    const alertEvent: AlertEvent = {
+      id: '1',
+      channel: 'battery',
+      value: 11,
+      threshold: 11.5,
+      at: 0,
+      elapsedMs: 0,
+    };
+
+    expect(getDefaultLaneKeys(OVERVIEW, [alertEvent], 2)).toEqual(['rpm', 'battery']);
+  });
+});
+
+describe('toggleLaneKey', () => {
+  it('adds a channel in lane order', () => {
+    expect(toggleLaneKey(['rpm', 'battery'], 'boost')).toEqual(['rpm', 'boost', 'battery']);
+  });
+
+  it('removes a channel that has a lane', () => {
+    expect(toggleLaneKey(['rpm', 'battery'], 'rpm')).toEqual(['battery']);
+  });
+});
