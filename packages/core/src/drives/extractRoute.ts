@@ -44,6 +44,7 @@ export async function extractRoute(
     const distanceMetres = getDistanceMetres(previous, fix);
     const metresPerMs = distanceMetres / getDurationMs(fix.sampleIndex - previous.sampleIndex);
     if (fix.speed === 0) fix.speed = Math.round(metresPerMs * KMH_PER_METRE_PER_MS);
+    if (segment.length === 1 && previous.speed === 0) previous.speed = fix.speed;
     segment.push(fix);
     lengthMetres += distanceMetres;
   }

@@ -7,7 +7,7 @@ interface DayGroup<Item> {
 }
 
 /** Compares in the device's time zone. It runs per row of a long list, where luxon is too slow on the phone. */
-export function isSameDay(firstEpochMs: number, secondEpochMs: number): boolean {
+function isSameDay(firstEpochMs: number, secondEpochMs: number): boolean {
   return new Date(firstEpochMs).toDateString() === new Date(secondEpochMs).toDateString();
 }
 
