@@ -21,6 +21,7 @@ const nodeProject = {
 const nativeProject = {
   rootDir: 'apps/mobile',
   setupFilesAfterEnv: ['<rootDir>/test/setUpNativeLibraries.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${NATIVE_SOURCE_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',

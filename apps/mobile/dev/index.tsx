@@ -1,0 +1,33 @@
+/** The dev entry point: the real app on real SQLite, with stand-ins for the car and the phone's hardware. */
+import '@expo/metro-runtime';
+
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+
+import { openExpoSqlDatabase } from '../src/adapters/expoSqlDatabase';
+import { createNativeAppLifecycle } from '../src/adapters/nativeAppLifecycle';
+import { createNativeSystemUi } from '../src/adapters/nativeSystemUi';
+import { createSystemClock } from '../src/adapters/systemClock';
+import { startApp } from '../src/runtime/startApp';
+import { createFakeSystemUi } from './fakes/fakeSystemUi';
+import { createSimulatedServices } from './simulatedServices';
+import { useDevHandle } from './useDevHandle';
+
+const clock = createSystemClock();
+
+const services = {
+  ...createSimulatedServices(clock),
+  appLifecycle: createNativeAppLifecycle(),
+  clock,
+  createUuid: randomUUID,
+  openSqlDatabase: () => openExpoSqlDatabase('engine-telemetry-dev.db'),
+  reportError: console.error,
+  systemUi: { ...createFakeSystemUi(), copyText: createNativeSystemUi().copyText },
+};
+
+function DevTools({ children }: { children: ReactNode }): ReactNode {
+  useDevHandle(services);
+  return children;
+}
+
+startApp(services, DevTools);

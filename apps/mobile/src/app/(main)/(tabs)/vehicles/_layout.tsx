@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../../../features/navigation/StackLayout';
+
+export const unstable_settings = { anchor: 'index' };

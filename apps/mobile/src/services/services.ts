@@ -1,0 +1,19 @@
+import type { AlarmPlayer } from './alarmPlayer';
+import type { AppLifecycle } from './appLifecycle';
+import type { Clock } from './clock';
+import type { Notifier } from './notifier';
+import type { SqlDatabase } from './sqlDatabase';
+import type { SystemUi } from './systemUi';
+
+/** Everything outside the JavaScript runtime. An entry point creates these and passes them to `startApp`. */
+export interface Services {
+  alarmPlayer: AlarmPlayer;
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  createUuid: () => string;
+  notifier: Notifier;
+  openSqlDatabase: () => Promise<SqlDatabase>;
+  /** Receives a failure that the user cannot act on. `operation` is a constant that names what failed. */
+  reportError: (operation: string, error: unknown) => void;
+  systemUi: SystemUi;
+}

@@ -1,0 +1,4 @@
+import { createContext, type ReactNode } from 'react';
+
+/** An element that every `Screen` and `Sheet` renders above its content. */
+export const BannerContext = createContext<ReactNode>(null);

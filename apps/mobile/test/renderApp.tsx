@@ -1,0 +1,38 @@
+import path from 'node:path';
+
+import { act, userEvent } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '../src/runtime/AppProviders';
+import { startTestRuntime } from './startTestRuntime';
+
+const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+
+/** Renders the real routes at `url`. `prepare({ services, runtime })` runs before the first render. */
+export async function renderApp({ url = '/', prepare, ...runtimeOptions } = {}) {
+  const { services, runtime } = await startTestRuntime(runtimeOptions);
+  await prepare?.({ services, runtime });
+
+  const view = renderRouter(ROUTES_DIRECTORY, {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} runtime={runtime}>
+        {children}
+      </AppProviders>
+    ),
+  });
+
+  /** Advances the app's clock, then delivers the query results that are waiting on a jest timer. */
+  async function advanceTime(durationMs) {
+    await act(async () => {
+      await services.clock.advanceTime(durationMs);
+      await jest.advanceTimersByTimeAsync(1);
+    });
+  }
+
+  await advanceTime(0);
+  const user = userEvent.setup({
+    advanceTimers: (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs)),
+  });
+  return { services, runtime, user, advanceTime, getPathname: view.getPathname, unmount: view.unmount };
+}

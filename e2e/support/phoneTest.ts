@@ -1,0 +1,49 @@
+import { IMPERIAL_UNITS, METRIC_UNITS } from '@engine-telemetry/core/telemetry/units';
+
+import { baseTest } from './baseTest';
+
+/** Controls the phone app's browser preview in `page`. Each browser context is one phone with its own SQLite file. */
+export function createPhone(page, phonePreviewUrl, defaultPreferences = {}) {
+  /** Runs `callback(devHandle, argument)` inside the app. */
+  async function runInApp(callback, argument) {
+    const devHandle = await page.waitForFunction(() => globalThis.devHandle, null, { timeout: 120_000 });
+    return devHandle.evaluate(callback, argument);
+  }
+
+  function openRoute(url) {
+    return runInApp(({ router }, href) => router.navigate(href), url);
+  }
+
+  /** Starts the app, past the first-launch steps unless `preferences` says otherwise. */
+  async function launchApp({ preferences = {}, serverUrl } = {}) {
+    // Fast Refresh must not reload the page when a source file changes during a run.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.addInitScript((devOptions) => Object.assign(globalThis, { devOptions }), {
+      serverUrl,
+      hasControlsButton: false,
+    });
+    await page.goto(phonePreviewUrl, { timeout: 170_000 });
+    await runInApp(({ runtime }, changes) => runtime.preferences.updatePreferences(changes), {
+      safetyAcknowledged: true,
+      hasCompletedSetup: true,
+      ...defaultPreferences,
+      ...preferences,
+    });
+  }
+
+  return { page, launchApp, openRoute, runInApp };
+}
+
+export const phoneTest = baseTest.extend({
+  phonePreviewUrl: ['', { option: true }],
+
+  phone: async ({ page, phonePreviewUrl, colorScheme, hasLongContent }, provideFixture) => {
+    await provideFixture(
+      createPhone(page, phonePreviewUrl, {
+        appearance: colorScheme,
+        units: hasLongContent ? IMPERIAL_UNITS : METRIC_UNITS,
+      }),
+    );
+  },
+});
