@@ -1,0 +1,67 @@
+import {
+  CODE_LIFETIME_MINUTES,
+  codeConfirmationSchema,
+  type Credentials,
+} from '@engine-telemetry/core/api/authEndpoints';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { apiClient } from '../api/apiClient';
+import { describeError } from '../api/describeError';
+import { useApiForm } from '../api/useApiForm';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
+import { TextField } from '../ui/TextField';
+import styles from './AuthLayout.module.css';
+import type { CodeFlow } from './codeFlows';
+import { startSession } from './startSession';
+
+const codeFormSchema = v.pick(codeConfirmationSchema, ['code']);
+
+interface CodeFormProps {
+  flow: CodeFlow;
+  credentials: Credentials;
+  resendCode: () => Promise<void>;
+  onBack: () => void;
+}
+
+export function CodeForm({ flow, credentials, resendCode, onBack }: CodeFormProps): ReactNode {
+  const resend = useMutation({ mutationFn: resendCode });
+  const {
+    formProps,
+    register,
+    formState: { errors, isSubmitting },
+  } = useApiForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    submitValues: ({ code }) =>
+      apiClient.sendRequest(flow.confirmEndpoint, { body: { ...credentials, code } }).then(startSession),
+  });
+
+  return (
+    <form {...formProps}>
+      <TextField
+        label="Code"
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Look in your spam folder too.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        error={errors.code?.message}
+        {...register('code')}
+      />
+      <ErrorText message={errors.root?.message} />
+      <Button type="submit" variant="primary" isBusy={isSubmitting}>
+        {flow.confirmLabel}
+      </Button>
+      <div className={styles.alternatives}>
+        <Button isBusy={resend.isPending} onClick={() => resend.mutate()}>
+          Send a new code
+        </Button>
+        <Button onClick={onBack}>Change e-mail</Button>
+      </div>
+      {resend.isSuccess && <p role="status">A new code is on its way.</p>}
+      {resend.isError && <ErrorText message={describeError(resend.error)} />}
+    </form>
+  );
+}

@@ -1,0 +1,24 @@
+import type { PlotOption } from '@engine-telemetry/core/chart/plotOption';
+import { LineChart } from 'echarts/charts';
+import { GraphicComponent } from 'echarts/components';
+import { use as registerExtensions } from 'echarts/core';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+
+import type { Size } from '../ui/useElementSize';
+import styles from './chart.module.css';
+import { useEcharts } from './useEcharts';
+
+registerExtensions([LineChart, GraphicComponent]);
+
+/** Draws one of core's chart options over its positioned parent. */
+export function Plot({ option, width, height }: Size & { option: PlotOption }): ReactNode {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const instanceRef = useEcharts(containerRef, { width, height });
+
+  // A layout effect draws the lines in the same frame as their labels.
+  useLayoutEffect(() => {
+    instanceRef.current?.setOption(option, { replaceMerge: ['series', 'graphic'] });
+  }, [instanceRef, option]);
+
+  return <div ref={containerRef} className={styles.layer} />;
+}

@@ -1,0 +1,79 @@
+.topBar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 13px;
+  padding-inline: var(--page-padding);
+  border-bottom: 1px solid var(--color-surfaceRaised);
+}
+
+.skipLink {
+  position: absolute;
+  z-index: 1;
+  padding: 12px 16px;
+  border-radius: var(--layout-controlRadius);
+  background: var(--color-surface);
+
+  &:not(:focus) {
+    translate: 0 -200px;
+  }
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: calc(var(--top-bar-height) - 1px);
+  font: 700 1.125rem var(--family-text);
+}
+
+.navigation {
+  display: flex;
+
+  a {
+    display: grid;
+    place-items: center;
+    min-height: var(--layout-minTouchSize);
+    padding-inline: 13px;
+    color: var(--color-textMuted);
+    font: var(--font-strong);
+    text-decoration: none;
+
+    &:hover,
+    &[aria-current] {
+      color: var(--color-text);
+    }
+  }
+}
+
+.menus {
+  display: flex;
+  margin-inline: auto -12px;
+}
+
+.content {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-height: calc(100dvh - var(--top-bar-height));
+  padding: 18px var(--page-padding) var(--page-padding);
+}
+
+@media (width < 720px) {
+  .navigation {
+    order: 1;
+    width: 100%;
+
+    a {
+      flex: auto;
+
+      &[aria-current] {
+        box-shadow: 0 2px 0 var(--color-accent);
+      }
+    }
+  }
+
+  .content {
+    min-height: 80dvh;
+  }
+}

@@ -1,0 +1,11 @@
+.item {
+  display: grid;
+  flex: 1;
+  min-width: 0;
+  overflow-wrap: anywhere;
+  text-align: start;
+
+  strong {
+    font: var(--item-title-font, var(--font-strong));
+  }
+}
