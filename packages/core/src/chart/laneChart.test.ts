@@ -87,6 +87,13 @@ describe('getSamplesToDraw', () => {
     expect(getSamplesToDraw(createLoadedState(samples), firstMinute, 320)).toBe(samples);
   });
 
+  it('returns the samples at any zoom level when a chunk is damaged', () => {
+    const loadState = createLoadedState(samples);
+    const chunkStatuses = loadState.chunkStatuses.with(7, 'damaged');
+
+    expect(getSamplesToDraw({ ...loadState, chunkStatuses }, getFullViewport(144_000), 320)).toBe(samples);
+  });
+
   it('returns null while a chunk of the viewport is pending', () => {
     expect(getSamplesToDraw(createSampleLoadState(144_000), firstMinute, 320)).toBeNull();
   });

@@ -55,7 +55,9 @@ export function getSamplesToDraw(
   width: number,
 ): DriveSamples | null {
   const overviewBucketMs = getOverviewBucketSize(loadState.samples.sampleCount) * SAMPLE_INTERVAL_MS;
-  const isOverviewSufficient = getSpanMs(viewport) / overviewBucketMs >= getBucketCount(width);
+  const hasEnoughBuckets = getSpanMs(viewport) / overviewBucketMs >= getBucketCount(width);
+  // The overview lacks the gap of a chunk that was damaged after the drive had ended.
+  const isOverviewSufficient = hasEnoughBuckets && !loadState.chunkStatuses.includes('damaged');
   return !isOverviewSufficient && isRangeLoaded(loadState, viewport) ? loadState.samples : null;
 }
 
