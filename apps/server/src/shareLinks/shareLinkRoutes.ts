@@ -1,0 +1,34 @@
+import { ApiError } from '@engine-telemetry/core/api/apiErrors';
+import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
+
+import type { Dependencies } from '../dependencies';
+import { getUploadState } from '../drives/driveAccess';
+import type { Router } from '../http/router';
+import { insertShareLink, listActiveShareLinks, revokeShareLink } from './shareLinkQueries';
+
+export function addShareLinkRoutes(router: Router, { database, clock, config }: Dependencies): void {
+  router.addUserRoute(sharingEndpoints.listShareLinks, async ({ user, params }) => {
+    const { isUploadComplete } = await getUploadState(database, user.id, params.driveId);
+    return {
+      shareLinks: isUploadComplete
+        ? await listActiveShareLinks(database, params.driveId, clock.getEpochMs())
+        : [],
+    };
+  });
+
+  router.addUserRoute(sharingEndpoints.createShareLink, async ({ user, params, body }) => {
+    const { isUploadComplete } = await getUploadState(database, user.id, params.driveId);
+    if (!isUploadComplete) {
+      throw new ApiError({
+        status: 409,
+        message: 'This drive is still uploading. Share it once it has synced.',
+      });
+    }
+    const { shareLink, token } = await insertShareLink(database, { ...params, ...body }, clock.getEpochMs());
+    return { ...shareLink, url: `${config.publicUrl}/s/${token}` };
+  });
+
+  router.addUserRoute(sharingEndpoints.revokeShareLink, ({ user, params }) =>
+    revokeShareLink(database, user.id, params.shareLinkId),
+  );
+}

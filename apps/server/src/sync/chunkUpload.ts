@@ -1,0 +1,54 @@
+import { ApiError } from '@engine-telemetry/core/api/apiErrors';
+import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
+import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drives/sampleTiming';
+
+import type { Database } from '../database/database';
+import { getUploadState } from '../drives/driveAccess';
+
+interface ChunkUpload {
+  driveId: string;
+  chunkIndex: number;
+  chunk: SampleChunk;
+}
+
+/** Samples are immutable: a chunk that is already stored is kept. */
+export async function putChunk(
+  database: Database,
+  ownerId: string,
+  { driveId, chunkIndex, chunk }: ChunkUpload,
+): Promise<void> {
+  const drive = await getUploadState(database, ownerId, driveId);
+  const chunkCount = getChunkCount(drive.sampleCount);
+  if (chunkIndex >= chunkCount) {
+    const message = `The server refused chunkIndex: expected <${chunkCount}.`;
+    throw new ApiError({ status: 422, message, field: 'chunkIndex' });
+  }
+  const sampleCount = getChunkSampleCount(chunkIndex, drive.sampleCount);
+  if (chunk.sampleCount !== sampleCount) {
+    const message = `The server refused sampleCount: expected ${sampleCount}.`;
+    throw new ApiError({ status: 422, message, field: 'sampleCount' });
+  }
+
+  await database
+    .insertInto('driveSamples')
+    .values({ driveId, chunkIndex, sampleCount, chunk: JSON.stringify(chunk) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Returns the indexes at which no chunk with the expected number of samples is stored. */
+export async function findMissingChunkIndexes(
+  database: Database,
+  driveId: string,
+  sampleCount: number,
+): Promise<number[]> {
+  const rows = await database
+    .selectFrom('driveSamples')
+    .select(['chunkIndex', 'sampleCount'])
+    .where('driveId', '=', driveId)
+    .execute();
+  const storedSampleCounts = new Map(rows.map((row) => [row.chunkIndex, row.sampleCount]));
+  return Array.from({ length: getChunkCount(sampleCount) }, (_entry, chunkIndex) => chunkIndex).filter(
+    (chunkIndex) => storedSampleCounts.get(chunkIndex) !== getChunkSampleCount(chunkIndex, sampleCount),
+  );
+}

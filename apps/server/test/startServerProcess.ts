@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const MAIN_PATH = path.join(__dirname, '../src/main.ts');
+
+export interface ServerProcess {
+  url: string;
+  /** Sends `signal` and resolves with the exit code, which is null after SIGKILL. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
+}
+
+/** Runs the production entry point in its own process, on a free loopback port. It can send no mail. */
+export async function startServerProcess(databaseUrl: string): Promise<ServerProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
+    cwd: __dirname,
+    env: {
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      PUBLIC_URL: 'https://telemetry.example.com',
+      SMTP_URL: 'smtp://mail.invalid',
+      MAIL_FROM: 'no-reply@example.com',
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitEvent = once(child, 'exit');
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /Server listening at ([^"]+)/.exec(line)?.[1];
+      if (address !== undefined) resolve(address);
+    });
+    child.once('exit', (exitCode) =>
+      reject(new Error(`The server exited with code ${exitCode} before listening`)),
+    );
+  });
+
+  return {
+    url,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exitEvent;
+      return child.exitCode;
+    },
+  };
+}
