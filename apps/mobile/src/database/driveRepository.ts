@@ -90,7 +90,7 @@ export function createDriveRepository(database: Database): DriveRepository {
     await database.runTransaction(['drives'], (transaction) =>
       transaction.runStatement(
         `UPDATE drives SET ${columnName} = ?, updated_at = max(?, updated_at + 1), sync_error = NULL,
-           sync_state = iif(sync_state IN ('synced', 'failed'), 'pending', sync_state)
+           sync_state = iif(sync_state = 'local', 'local', 'pending')
          WHERE id = ? AND deleted = 0`,
         [value, editedAt, driveId],
       ),

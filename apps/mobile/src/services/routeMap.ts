@@ -1,5 +1,5 @@
 import type { Coordinate, Route } from '@engine-telemetry/core/drives/route';
-import type { Theme } from '@engine-telemetry/core/theme/tokens';
+import type { ColorScheme, Theme } from '@engine-telemetry/core/theme/tokens';
 import type { ComponentType } from 'react';
 
 /** Sizes in density-independent pixels that every map uses. */
@@ -26,3 +26,6 @@ export interface RouteMapProps {
 
 /** A map that fills its parent and opens fitted to `route`. */
 export type RouteMap = ComponentType<RouteMapProps>;
+
+/** `styleUrls` are MapLibre styles. MapKit needs none. */
+export type RouteMapFactory = (styleUrls: Record<ColorScheme, string>) => RouteMap;

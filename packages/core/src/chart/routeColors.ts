@@ -21,16 +21,19 @@ export function getRouteSpeedRange(route: Route): ValueRange {
   return speeds.length === 0 ? { min: 0, max: 0 } : { min: Math.min(...speeds), max: Math.max(...speeds) };
 }
 
-/** Splits `route` into polylines of one colour each, in time order. */
-export function getSpeedColoredLines(route: Route, colorScheme: ColorScheme): ColoredLine[] {
+/** Returns a function from speed to colour that spreads the colours over the speeds of `route`. */
+export function createSpeedColorScale(route: Route, colorScheme: ColorScheme): (speed: number) => string {
   const colors = ROUTE_SPEED_COLORS[colorScheme];
   const { min, max } = getRouteSpeedRange(route);
-
-  function getColor(speed: number): string {
+  return (speed) => {
     const fraction = max === min ? 0 : (speed - min) / (max - min);
     return colors[Math.round(fraction * (colors.length - 1))] ?? colors[0];
-  }
+  };
+}
 
+/** Splits `route` into polylines of one colour each, in time order. */
+export function getSpeedColoredLines(route: Route, colorScheme: ColorScheme): ColoredLine[] {
+  const getColor = createSpeedColorScale(route, colorScheme);
   return route.flatMap((segment) => {
     const lines: ColoredLine[] = [];
     // An isolated fix becomes a line of zero length, which round caps draw as a dot.
