@@ -3,10 +3,13 @@ import type { FirmwareScales } from '@engine-telemetry/core/telemetry/wireChanne
 import type { SqlValue } from '../services/sqlDatabase';
 import type { Database } from './database';
 
-export interface StoredInterface {
+export interface InterfaceIdentity {
   /** The Bluetooth peripheral id. */
   id: string;
   displayName: string;
+}
+
+export interface StoredInterface extends InterfaceIdentity {
   vehicleId: string | null;
   lastConnectedAt: number;
   scales: FirmwareScales;
@@ -16,10 +19,7 @@ export interface StoredInterface {
 /** At most one interface is remembered. The others keep their settings for the next pairing. */
 export interface InterfaceRepository {
   findRememberedInterface: () => Promise<StoredInterface | null>;
-  rememberInterface: (
-    identity: Pick<StoredInterface, 'id' | 'displayName'>,
-    connectedAt: number,
-  ) => Promise<void>;
+  rememberInterface: (identity: InterfaceIdentity, connectedAt: number) => Promise<void>;
   /** Also discards the settings of `interfaceId`. */
   forgetInterface: (interfaceId: string) => Promise<void>;
   assignVehicle: (interfaceId: string, vehicleId: string | null) => Promise<void>;

@@ -1,0 +1,31 @@
+import type { StoredInterface } from '../../database/interfaceRepository';
+import type { BluetoothAvailability } from '../../services/bluetoothAdapter';
+
+/**
+ * - `idle`: no interface is remembered, or Bluetooth is unavailable.
+ * - `scanning`: waiting for the remembered interface to come into range.
+ * - `connecting`: linked, before the first valid frame.
+ * - `live`: a valid frame arrived within the last 3 s.
+ * - `lost`: no longer live; retries continue until a valid frame arrives.
+ */
+export type ConnectionStatus = 'idle' | 'scanning' | 'connecting' | 'live' | 'lost';
+
+/** Why an established link yields no valid frame. */
+export type ConnectionHint = 'noBytes' | 'invalidBytes';
+
+export interface LinkState {
+  status: ConnectionStatus;
+  hint: ConnectionHint | null;
+  /** Monotonic time of the next attempt; null while live and while an attempt is pending. */
+  nextRetryTimeMs: number | null;
+}
+
+export interface ConnectionState extends LinkState, BluetoothAvailability {
+  rememberedInterface: StoredInterface | null;
+}
+
+export const IDLE_LINK_STATE: LinkState = { status: 'idle', hint: null, nextRetryTimeMs: null };
+
+export function isBluetoothReady({ adapterState, permission }: BluetoothAvailability): boolean {
+  return adapterState === 'on' && permission === 'granted';
+}

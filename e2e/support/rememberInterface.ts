@@ -1,0 +1,9 @@
+import { SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
+
+/** Pairs the launched `phone` with the simulated logger, without the Connect screen. */
+export function rememberInterface(phone, displayName = SERIAL_LOGGER.name) {
+  return phone.runInApp(({ runtime }, identity) => runtime.connection.pairInterface(identity), {
+    id: SERIAL_LOGGER.id,
+    displayName,
+  });
+}
