@@ -7,10 +7,11 @@ import { findFaults } from './findFaults';
 import { findOilPressureDips } from './findOilPressureDips';
 import { findPulls } from './findPulls';
 import { type Highlight, HIGHLIGHT_KINDS, type HighlightKind, MAX_HIGHLIGHTS_PER_KIND } from './highlight';
+import { getRpmGain } from './rpmRise';
 
 /** Ranks highlights of one kind. The highest are kept when there are too many. */
 function getSignificance(highlight: Highlight): number {
-  if (highlight.kind === 'fullThrottlePull') return highlight.endRpm - highlight.startRpm;
+  if (highlight.kind === 'fullThrottlePull') return getRpmGain(highlight);
   if (highlight.kind === 'oilPressureDip') return 1 - highlight.minPressure / highlight.medianPressure;
   return highlight.endMs - highlight.startMs;
 }
@@ -25,7 +26,7 @@ export async function findHighlights(
     alert: () => findAlerts(samples, alertEvents, yieldToEventLoop),
     fault: () => findFaults(samples),
     oilPressureDip: () => findOilPressureDips(samples, yieldToEventLoop),
-    fullThrottlePull: () => findPulls(samples),
+    fullThrottlePull: () => findPulls(samples, yieldToEventLoop),
     dataGap: () => findDataGaps(samples, yieldToEventLoop),
   };
 

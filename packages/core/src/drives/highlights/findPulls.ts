@@ -1,10 +1,11 @@
+import { roundToStoredPrecision } from '../../telemetry/channels';
 import { type DriveSamples, getSampleValue } from '../driveSamples';
 import { getRangeStatistics } from '../rangeStatistics';
 import { findRuns, getFullRange, getRangeDurationMs, type SampleRange } from '../sampleRanges';
-import { roundToStoredPrecision } from '../../telemetry/channels';
+import type { YieldToEventLoop } from '../yieldToEventLoop';
 import type { PullHighlight } from './highlight';
 import { toHighlightInterval } from './highlightInterval';
-import { findLargestRpmRise } from './rpmRise';
+import { findLargestRpmRise, getRpmGain, type RpmRise } from './rpmRise';
 
 const MIN_THROTTLE_PERCENT = 85;
 const MIN_DURATION_MS = 1_500;
@@ -12,6 +13,8 @@ const MIN_RPM_GAIN = 800;
 
 /** Below this boost, the wideband sensor still reads the fuel cut of the preceding gear change. */
 const UNDER_BOOST_BAR = 0.5;
+
+const PULLS_PER_STEP = 100;
 
 function findLeanestMixture(
   samples: DriveSamples,
@@ -30,24 +33,33 @@ function getIatRise(samples: DriveSamples, range: SampleRange): number | null {
   return roundToStoredPrecision('iat', statistics.max - firstIat);
 }
 
-export function findPulls(samples: DriveSamples): PullHighlight[] {
+function toPull(samples: DriveSamples, run: SampleRange, rise: RpmRise): PullHighlight {
+  return {
+    kind: 'fullThrottlePull',
+    ...toHighlightInterval(run, rise.endIndex - 1),
+    startRpm: rise.startRpm,
+    endRpm: rise.endRpm,
+    peakBoost: getRangeStatistics(samples, 'boost', run)?.max ?? null,
+    leanestAfr: findLeanestMixture(samples, 'afr', run),
+    leanestLambda: findLeanestMixture(samples, 'lambda', run),
+    iatRise: getIatRise(samples, run),
+  };
+}
+
+export async function findPulls(
+  samples: DriveSamples,
+  yieldToEventLoop: YieldToEventLoop,
+): Promise<PullHighlight[]> {
   const { tps, rpm } = samples.columns;
   if (tps === undefined || rpm === undefined) return [];
 
-  return findRuns(getFullRange(samples), (index) => (tps[index] ?? NaN) >= MIN_THROTTLE_PERCENT)
-    .filter((run) => getRangeDurationMs(run) >= MIN_DURATION_MS)
-    .flatMap((run) => {
-      const rise = findLargestRpmRise(rpm, run);
-      if (rise === null || rise.endRpm - rise.startRpm < MIN_RPM_GAIN) return [];
-      return {
-        kind: 'fullThrottlePull',
-        ...toHighlightInterval(run, rise.endIndex - 1),
-        startRpm: rise.startRpm,
-        endRpm: rise.endRpm,
-        peakBoost: getRangeStatistics(samples, 'boost', run)?.max ?? null,
-        leanestAfr: findLeanestMixture(samples, 'afr', run),
-        leanestLambda: findLeanestMixture(samples, 'lambda', run),
-        iatRise: getIatRise(samples, run),
-      };
-    });
+  const pulls: PullHighlight[] = [];
+  for (const run of findRuns(getFullRange(samples), (index) => (tps[index] ?? NaN) >= MIN_THROTTLE_PERCENT)) {
+    if (getRangeDurationMs(run) < MIN_DURATION_MS) continue;
+    const rise = findLargestRpmRise(rpm, run);
+    if (rise === null || getRpmGain(rise) < MIN_RPM_GAIN) continue;
+    if (pulls.length % PULLS_PER_STEP === 0) await yieldToEventLoop();
+    pulls.push(toPull(samples, run, rise));
+  }
+  return pulls;
 }

@@ -3,12 +3,12 @@ import type { SampleRange } from '../sampleRanges';
 /** A fall of this size is a gear change with the throttle held open. A smaller one is driveline oscillation. */
 const GEAR_CHANGE_RPM_DROP = 500;
 
-interface RpmRise extends SampleRange {
+export interface RpmRise extends SampleRange {
   startRpm: number;
   endRpm: number;
 }
 
-function getRpmGain({ startRpm, endRpm }: RpmRise): number {
+export function getRpmGain({ startRpm, endRpm }: Pick<RpmRise, 'startRpm' | 'endRpm'>): number {
   return endRpm - startRpm;
 }
 
