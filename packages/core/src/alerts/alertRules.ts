@@ -14,6 +14,8 @@ export interface AlertRule {
   durationMs: number;
   /** Null selects the user's `hysteresisC`. */
   fixedHysteresis: number | null;
+  /** Also re-arms after the preconditions have been unmet this long. For a value that is normal without them. */
+  unmetPreconditionRearmMs?: number;
   /** The distance below the threshold from which a tile shows a warning; null for no warning state. */
   warningMargin: number | null;
   isEnabledByDefault: boolean;
@@ -79,6 +81,7 @@ export const ALERT_RULES: Record<AlertChannelKey, AlertRule> = {
     ],
     durationMs: 500,
     fixedHysteresis: 0.03,
+    unmetPreconditionRearmMs: 5_000,
     warningMargin: null,
     isEnabledByDefault: false,
     defaultThreshold: 0.92,
