@@ -1,0 +1,31 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+
+import { createEventChannel } from '../services/eventChannel';
+import type { NetworkMonitor } from '../services/networkMonitor';
+import type { Services } from '../services/services';
+
+export function createExpoNetworkMonitor(reportError: Services['reportError']): NetworkMonitor {
+  const changes = createEventChannel<boolean>();
+  let latestState: NetworkState | null = null;
+
+  // isInternetReachable is false on a workshop's Wi-Fi without internet, where the server may still answer.
+  function isOnline(): boolean {
+    return latestState?.isConnected ?? true;
+  }
+
+  function applyState(state: NetworkState): void {
+    latestState = state;
+    changes.emitEvent(isOnline());
+  }
+
+  addNetworkStateListener(applyState);
+  // Android sends no event at launch when there is no network.
+  getNetworkStateAsync().then(
+    (initialState) => {
+      if (latestState === null) applyState(initialState);
+    },
+    (error: unknown) => reportError('getNetworkState', error),
+  );
+
+  return { isOnline, subscribeToNetwork: changes.subscribe };
+}
