@@ -9,6 +9,9 @@ import { createNativeAppLifecycle } from '../src/adapters/nativeAppLifecycle';
 import { createNativeSystemUi } from '../src/adapters/nativeSystemUi';
 import { createSystemClock } from '../src/adapters/systemClock';
 import { startApp } from '../src/runtime/startApp';
+import { downloadInBrowser } from './fakes/downloadInBrowser';
+import { createFakeFileExporter } from './fakes/fakeFileExporter';
+import { FakeRouteMap } from './fakes/FakeRouteMap';
 import { createFakeSystemUi } from './fakes/fakeSystemUi';
 import { createSimulatedServices } from './simulatedServices';
 import { useDevHandle } from './useDevHandle';
@@ -22,6 +25,8 @@ const services = {
   createUuid: randomUUID,
   openSqlDatabase: () => openExpoSqlDatabase('engine-telemetry-dev.db'),
   reportError: console.error,
+  fileExporter: createFakeFileExporter(downloadInBrowser),
+  RouteMap: FakeRouteMap,
   systemUi: { ...createFakeSystemUi(), copyText: createNativeSystemUi().copyText },
 };
 

@@ -32,6 +32,7 @@ export function createNodeServices({
     openSqlDatabase: () => Promise.resolve(sqlDatabase),
     reportError: (operation, error) => reportedErrors.push({ operation, error }),
     reportedErrors,
+    RouteMap: () => null,
     sqlDatabase,
     systemUi: createFakeSystemUi(),
   };

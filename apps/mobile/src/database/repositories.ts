@@ -1,15 +1,24 @@
 import { createAlertEventRepository, type AlertEventRepository } from './alertEventRepository';
 import type { Database } from './database';
+import { createDriveRepository, type DriveRepository } from './driveRepository';
+import { createInterfaceRepository, type InterfaceRepository } from './interfaceRepository';
 import { createPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
+import { createVehicleRepository, type VehicleRepository } from './vehicleRepository';
 
 export interface Repositories {
   alertEventRepository: AlertEventRepository;
   preferenceRepository: PreferenceRepository;
+  driveRepository: DriveRepository;
+  interfaceRepository: InterfaceRepository;
+  vehicleRepository: VehicleRepository;
 }
 
 export function createRepositories(database: Database): Repositories {
   return {
     alertEventRepository: createAlertEventRepository(database),
     preferenceRepository: createPreferenceRepository(database),
+    driveRepository: createDriveRepository(database),
+    interfaceRepository: createInterfaceRepository(database),
+    vehicleRepository: createVehicleRepository(database),
   };
 }

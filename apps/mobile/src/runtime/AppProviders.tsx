@@ -3,9 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AlertBanner } from '../features/alerts/AlertBanner';
 import { AppearanceProvider } from '../features/preferences/AppearanceProvider';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
+import { BannerContext } from '../ui/BannerContext';
 import { ToastProvider } from '../ui/Toast';
 import type { AppRuntime } from './appRuntime';
 import { createQueryClient } from './queryClient';
@@ -26,7 +28,9 @@ export function AppProviders({ services, runtime, children }: AppProvidersProps)
           <GestureHandlerRootView>
             <KeyboardProvider>
               <AppearanceProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <BannerContext value={<AlertBanner />}>
+                  <ToastProvider>{children}</ToastProvider>
+                </BannerContext>
               </AppearanceProvider>
             </KeyboardProvider>
           </GestureHandlerRootView>

@@ -1,16 +1,21 @@
 import { openDatabase, type Database } from '../database/database';
 import { createRepositories, type Repositories } from '../database/repositories';
+import { startAlerts, type AlertRuntime } from '../features/alerts/alertRuntime';
+import { createConnection, type Connection } from '../features/connection/connection';
 import { createParkedLock, type ParkedLock } from '../features/parkedLock/parkedLock';
 import { loadPreferences, type Preferences } from '../features/preferences/preferences';
+import { createLiveGauges, type LiveGauges } from '../features/telemetry/liveGauges';
 import { createLiveTelemetry, type LiveTelemetry } from '../features/telemetry/liveTelemetry';
 import type { Services } from '../services/services';
 
 /** The objects that live as long as the process and work with no screen mounted. */
-export interface AppRuntime extends Repositories {
+export interface AppRuntime extends Repositories, AlertRuntime {
   database: Database;
   preferences: Preferences;
   telemetry: LiveTelemetry;
   parkedLock: ParkedLock;
+  connection: Connection;
+  liveGauges: LiveGauges;
 }
 
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
@@ -19,6 +24,12 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const preferences = await loadPreferences(repositories.preferenceRepository);
   const telemetry = createLiveTelemetry();
   const parkedLock = createParkedLock({ clock: services.clock, telemetry });
+  const foundation = { ...repositories, database, preferences, telemetry, parkedLock };
+  const dependencies = { ...services, ...foundation };
 
-  return { ...repositories, database, preferences, telemetry, parkedLock };
+  const connection = await createConnection(dependencies);
+  const alerts = startAlerts({ ...dependencies, connection });
+  const liveGauges = createLiveGauges({ ...dependencies, ...alerts, connection });
+
+  return { ...foundation, ...alerts, connection, liveGauges };
 }

@@ -1,7 +1,14 @@
 import type { AlarmPlayer } from './alarmPlayer';
 import type { AppLifecycle } from './appLifecycle';
+import type { BackgroundService } from './backgroundService';
+import type { BluetoothAdapter } from './bluetoothAdapter';
+import type { BluetoothProfile } from './bluetoothProfiles';
 import type { Clock } from './clock';
+import type { CompanionDisplay } from './companionDisplay';
+import type { FileExporter } from './fileExporter';
+import type { MetricsReporter } from './metricsReporter';
 import type { Notifier } from './notifier';
+import type { RouteMap } from './routeMap';
 import type { SqlDatabase } from './sqlDatabase';
 import type { SystemUi } from './systemUi';
 
@@ -16,4 +23,11 @@ export interface Services {
   /** Receives a failure that the user cannot act on. `operation` is a constant that names what failed. */
   reportError: (operation: string, error: unknown) => void;
   systemUi: SystemUi;
+  backgroundService: BackgroundService | null;
+  bluetoothAdapter: BluetoothAdapter;
+  bluetoothProfiles: readonly BluetoothProfile[];
+  companionDisplays: CompanionDisplay[];
+  fileExporter: FileExporter;
+  metricsReporter: MetricsReporter;
+  RouteMap: RouteMap;
 }

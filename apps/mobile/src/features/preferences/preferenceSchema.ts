@@ -3,6 +3,8 @@ import { CHANNEL_KEYS, type ChannelKey } from '@engine-telemetry/core/telemetry/
 import { METRIC_UNITS, unitPreferencesSchema } from '@engine-telemetry/core/telemetry/units';
 import * as v from 'valibot';
 
+import { lastConnectionSchema } from '../companions/lastConnectionSchema';
+
 export const MAX_TILE_COUNT = 10;
 
 const DEFAULT_TILE_ORDER: ChannelKey[] = [
@@ -29,13 +31,13 @@ export const preferenceSchema = v.object({
   appearance: v.fallback(v.picklist(['dark', 'light', 'system']), 'dark'),
   alertSettings: v.fallback(alertSettingsSchema, DEFAULT_ALERT_SETTINGS),
   alarmToneEnabled: v.fallback(v.boolean(), true),
-  hasRequestedNotifications: v.fallback(v.boolean(), false),
   automaticRecordingEnabled: v.fallback(v.boolean(), false),
   gpsEnabled: v.fallback(v.boolean(), false),
   /** The signed-in user, who owns each new vehicle and drive. The session token is in secure storage. */
   account: v.fallback(v.nullable(v.object({ id: v.string(), email: v.string() })), null),
   syncEnabled: v.fallback(v.boolean(), true),
   lastSyncAt: v.fallback(v.nullable(v.number()), null),
+  lastConnection: v.fallback(v.nullable(lastConnectionSchema), null),
   monitoringEnabled: v.fallback(v.boolean(), true),
 });
 
