@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import {
+  FlexWidget,
+  SvgWidget,
+  TextWidget,
+  type HexColor,
+  type TextWidgetStyle,
+} from 'react-native-android-widget';
+
+import { COLORS, type StyledValue } from '../../features/companions/content/styledValue';
+import type { WidgetContent } from '../../features/companions/content/widgetContent';
+import { createLogoSvg } from '../../ui/logoSvg';
+
+const PADDING_DP = 14;
+const MIN_FOUR_VALUE_WIDTH_DP = 250;
+const MAX_VALUE_FONT_SIZE = 31;
+/** The width in font sizes of the longest value with its unit: "−0.65 bar" among four, "248 °F" among two. */
+const VALUE_WIDTH_EM = { wide: 2.9, narrow: 2.1 };
+
+interface LabelProps {
+  text: string;
+  /** The name of a font file that app.config.ts passes to the widget plugin. */
+  fontFamily: 'Barlow_400Regular' | 'Barlow_600SemiBold' | 'BarlowSemiCondensed_600SemiBold';
+  fontSize: number;
+  color: string;
+  maxLines?: number;
+  style?: TextWidgetStyle;
+}
+
+function Label({ text, fontFamily, fontSize, color, maxLines = 1, style }: LabelProps): ReactElement {
+  return (
+    <TextWidget
+      text={text}
+      maxLines={maxLines}
+      truncate="END"
+      allowFontScaling={false}
+      style={{ fontFamily, fontSize, color: color as HexColor, ...style }}
+    />
+  );
+}
+
+function ValueColumn({
+  value,
+  width,
+  fontSize,
+}: {
+  value: StyledValue;
+  width: number;
+  fontSize: number;
+}): ReactElement {
+  return (
+    <FlexWidget style={{ width }}>
+      <Label
+        text={value.label}
+        fontFamily="Barlow_600SemiBold"
+        fontSize={fontSize * 0.36}
+        color={value.labelColor}
+        style={{ letterSpacing: 0.7 }}
+      />
+      <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
+        <Label
+          text={value.text}
+          fontFamily="BarlowSemiCondensed_600SemiBold"
+          fontSize={fontSize}
+          color={value.textColor}
+        />
+        <Label
+          text={value.unit}
+          fontFamily="Barlow_400Regular"
+          fontSize={fontSize * 0.4}
+          color={value.labelColor}
+          style={{ marginLeft: 2 }}
+        />
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+/** The library draws it into a bitmap of the widget's size, outside React, so it can use no hook. */
+export function AndroidWidgetLayout({
+  content,
+  widthDp,
+}: {
+  content: WidgetContent;
+  widthDp: number;
+}): ReactElement {
+  const isWide = widthDp >= MIN_FOUR_VALUE_WIDTH_DP;
+  const columnCount = isWide ? 4 : 2;
+  const columnWidth = Math.floor((widthDp - 2 * PADDING_DP) / columnCount);
+  const fontSize = Math.min(MAX_VALUE_FONT_SIZE, columnWidth / VALUE_WIDTH_EM[isWide ? 'wide' : 'narrow']);
+  const values = content.values.slice(0, columnCount);
+  const valueTexts = values.length > 0 ? values.map((value) => value.accessibilityText) : [content.emptyText];
+
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: content.url }}
+      accessibilityLabel={[content.title, ...valueTexts, content.footer].join('. ')}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        justifyContent: 'space-between',
+        padding: PADDING_DP,
+        borderRadius: 22,
+        backgroundColor: content.backgroundColor as HexColor,
+      }}
+    >
+      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center' }}>
+        <SvgWidget svg={createLogoSvg(COLORS)} style={{ width: 20, height: 16, marginRight: 7 }} />
+        <Label
+          text={content.title}
+          fontFamily="Barlow_600SemiBold"
+          fontSize={isWide ? 15 : 13}
+          color={content.textColor}
+        />
+      </FlexWidget>
+      <FlexWidget style={{ flexDirection: 'row' }}>
+        {values.length === 0 && (
+          <Label
+            text={content.emptyText}
+            fontFamily="Barlow_600SemiBold"
+            fontSize={17}
+            color={content.textColor}
+            maxLines={2}
+          />
+        )}
+        {values.map((value) => (
+          <ValueColumn key={value.label} value={value} width={columnWidth} fontSize={fontSize} />
+        ))}
+      </FlexWidget>
+      <Label
+        text={content.footer}
+        fontFamily="Barlow_400Regular"
+        fontSize={12}
+        color={content.footerColor}
+        maxLines={2}
+      />
+    </FlexWidget>
+  );
+}
