@@ -9,6 +9,8 @@ import { createNativeAppLifecycle } from '../src/adapters/nativeAppLifecycle';
 import { createNativeSystemUi } from '../src/adapters/nativeSystemUi';
 import { createSystemClock } from '../src/adapters/systemClock';
 import { startApp } from '../src/runtime/startApp';
+import { createDevAccountServices } from './devAccountServices';
+import { DEV_OPTIONS } from './devOptions';
 import { downloadInBrowser } from './fakes/downloadInBrowser';
 import { createFakeFileExporter } from './fakes/fakeFileExporter';
 import { FakeRouteMap } from './fakes/FakeRouteMap';
@@ -17,13 +19,16 @@ import { createSimulatedServices } from './simulatedServices';
 import { useDevHandle } from './useDevHandle';
 
 const clock = createSystemClock();
+// Rows that synced to the in-memory fakes must not look synced to the real server.
+const databaseFileName = DEV_OPTIONS.serverUrl === undefined ? 'dev-without-server.db' : 'dev.db';
 
 const services = {
   ...createSimulatedServices(clock),
+  ...createDevAccountServices(DEV_OPTIONS.serverUrl),
   appLifecycle: createNativeAppLifecycle(),
   clock,
   createUuid: randomUUID,
-  openSqlDatabase: () => openExpoSqlDatabase('engine-telemetry-dev.db'),
+  openSqlDatabase: () => openExpoSqlDatabase(databaseFileName),
   reportError: console.error,
   fileExporter: createFakeFileExporter(downloadInBrowser),
   RouteMap: FakeRouteMap,

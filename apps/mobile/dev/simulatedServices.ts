@@ -1,4 +1,5 @@
 import type { Clock } from '../src/services/clock';
+import { createFakeAccountServices, type FakeAccountServices } from './fakes/fakeAccountServices';
 import { createFakeAlarmPlayer, type FakeAlarmPlayer } from './fakes/fakeAlarmPlayer';
 import { createFakeBackgroundService, type FakeBackgroundService } from './fakes/fakeBackgroundService';
 import { createFakeBluetoothAdapter, type FakeBluetoothAdapter } from './fakes/fakeBluetoothAdapter';
@@ -9,7 +10,7 @@ import { createFakeNotifier, type FakeNotifier } from './fakes/fakeNotifier';
 import { DEV_BLUETOOTH_PROFILES } from './jsonProfile';
 
 /** The stand-ins that the dev entry point, the tests and the replay command share. */
-export interface SimulatedServices {
+export interface SimulatedServices extends FakeAccountServices {
   alarmPlayer: FakeAlarmPlayer;
   notifier: FakeNotifier;
   backgroundService: FakeBackgroundService;
@@ -22,6 +23,7 @@ export interface SimulatedServices {
 
 export function createSimulatedServices(hardwareClock: Clock): SimulatedServices {
   return {
+    ...createFakeAccountServices(),
     alarmPlayer: createFakeAlarmPlayer(),
     notifier: createFakeNotifier(),
     backgroundService: createFakeBackgroundService(),

@@ -3,6 +3,7 @@ import type { Database } from './database';
 import { createDriveRepository, type DriveRepository } from './driveRepository';
 import { createInterfaceRepository, type InterfaceRepository } from './interfaceRepository';
 import { createPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
+import { createSyncRepository, type SyncRepository } from './syncRepository';
 import { createVehicleRepository, type VehicleRepository } from './vehicleRepository';
 
 export interface Repositories {
@@ -11,6 +12,7 @@ export interface Repositories {
   driveRepository: DriveRepository;
   interfaceRepository: InterfaceRepository;
   vehicleRepository: VehicleRepository;
+  syncRepository: SyncRepository;
 }
 
 export function createRepositories(database: Database): Repositories {
@@ -20,5 +22,6 @@ export function createRepositories(database: Database): Repositories {
     driveRepository: createDriveRepository(database),
     interfaceRepository: createInterfaceRepository(database),
     vehicleRepository: createVehicleRepository(database),
+    syncRepository: createSyncRepository(database),
   };
 }

@@ -1,9 +1,12 @@
 import { openDatabase, type Database } from '../database/database';
 import { createRepositories, type Repositories } from '../database/repositories';
+import { createAccountSession, type AccountSession } from '../features/account/accountSession';
 import { startAlerts, type AlertRuntime } from '../features/alerts/alertRuntime';
 import { createConnection, type Connection } from '../features/connection/connection';
 import { createParkedLock, type ParkedLock } from '../features/parkedLock/parkedLock';
 import { loadPreferences, type Preferences } from '../features/preferences/preferences';
+import { createDriveDownloader, type DriveDownloader } from '../features/sync/driveDownloader';
+import { createSyncEngine, type SyncEngine } from '../features/sync/syncEngine';
 import { createLiveGauges, type LiveGauges } from '../features/telemetry/liveGauges';
 import { createLiveTelemetry, type LiveTelemetry } from '../features/telemetry/liveTelemetry';
 import type { Services } from '../services/services';
@@ -16,6 +19,9 @@ export interface AppRuntime extends Repositories, AlertRuntime {
   parkedLock: ParkedLock;
   connection: Connection;
   liveGauges: LiveGauges;
+  accountSession: AccountSession;
+  syncEngine: SyncEngine;
+  driveDownloader: DriveDownloader;
 }
 
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
@@ -31,5 +37,9 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const alerts = startAlerts({ ...dependencies, connection });
   const liveGauges = createLiveGauges({ ...dependencies, ...alerts, connection });
 
-  return { ...foundation, ...alerts, connection, liveGauges };
+  const accountSession = createAccountSession(dependencies);
+  const syncEngine = createSyncEngine({ ...dependencies, accountSession });
+  const driveDownloader = createDriveDownloader({ ...dependencies, accountSession });
+
+  return { ...foundation, ...alerts, connection, liveGauges, accountSession, syncEngine, driveDownloader };
 }

@@ -1,5 +1,6 @@
 import type { AlarmPlayer } from './alarmPlayer';
 import type { AppLifecycle } from './appLifecycle';
+import type { AuthClient } from './authClient';
 import type { BackgroundService } from './backgroundService';
 import type { BluetoothAdapter } from './bluetoothAdapter';
 import type { BluetoothProfile } from './bluetoothProfiles';
@@ -7,9 +8,12 @@ import type { Clock } from './clock';
 import type { CompanionDisplay } from './companionDisplay';
 import type { FileExporter } from './fileExporter';
 import type { MetricsReporter } from './metricsReporter';
+import type { NetworkMonitor } from './networkMonitor';
 import type { Notifier } from './notifier';
 import type { RouteMap } from './routeMap';
+import type { SecureStorage } from './secureStorage';
 import type { SqlDatabase } from './sqlDatabase';
+import type { SyncApi } from './syncApi';
 import type { SystemUi } from './systemUi';
 
 /** Everything outside the JavaScript runtime. An entry point creates these and passes them to `startApp`. */
@@ -30,4 +34,8 @@ export interface Services {
   fileExporter: FileExporter;
   metricsReporter: MetricsReporter;
   RouteMap: RouteMap;
+  authClient: AuthClient;
+  networkMonitor: NetworkMonitor;
+  secureStorage: SecureStorage;
+  syncApi: SyncApi;
 }

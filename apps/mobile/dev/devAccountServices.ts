@@ -1,0 +1,28 @@
+import { Platform } from 'react-native';
+
+import { createExpoSecureStorage } from '../src/adapters/expoSecureStorage';
+import { createHttpApiClient } from '../src/adapters/httpApiClient';
+import { createHttpAuthClient } from '../src/adapters/httpAuthClient';
+import { createHttpSyncApi } from '../src/adapters/httpSyncApi';
+import { createFakeAccountServices, type FakeAccountServices } from './fakes/fakeAccountServices';
+import { createFakeSecureStorage } from './fakes/fakeSecureStorage';
+
+/** Returns HTTP clients for `serverUrl` that obey the simulated offline switch, or without it the in-memory fakes. */
+export function createDevAccountServices(serverUrl: string | undefined): FakeAccountServices {
+  const fakes = createFakeAccountServices();
+  if (serverUrl === undefined) {
+    fakes.fakeServer.createAccount({ email: 'owner@example.com', password: 'telemetry' });
+    return fakes;
+  }
+
+  const apiClient = createHttpApiClient({
+    serverUrl,
+    fetch: (url, options) => fakes.networkMonitor.sendIfOnline(() => fetch(url, options)),
+  });
+  return {
+    ...fakes,
+    authClient: createHttpAuthClient(apiClient),
+    syncApi: createHttpSyncApi(apiClient),
+    secureStorage: Platform.OS === 'web' ? createFakeSecureStorage(localStorage) : createExpoSecureStorage(),
+  };
+}
