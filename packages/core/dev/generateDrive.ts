@@ -1,10 +1,10 @@
 import type { AlertEvent } from '../src/alerts/alertEvent';
-import { ALERT_RULES } from '../src/alerts/alertRules';
 import { appendSample, attachPosition } from '../src/drives/chunkBuilder';
 import type { ChunkReader, SampleChunk } from '../src/drives/sampleChunk';
 import { MAX_DRIVE_DURATION_MS, SAMPLE_INTERVAL_MS, SAMPLES_PER_CHUNK } from '../src/drives/sampleTiming';
 import { EMPTY_VALUES, type TelemetryValues } from '../src/telemetry/channels';
 import { WIRE_CHANNELS } from '../src/telemetry/wireChannels';
+import { createAlertEventFinder } from './alertEventFinder';
 import type { DrivingMode } from './drivetrainModel';
 import { createEngineModel, type EngineConditions, type EngineValues } from './engineModel';
 
@@ -73,13 +73,6 @@ function toTelemetryValues(engineValues: EngineValues): TelemetryValues {
   return values;
 }
 
-/** Hermes has no `crypto` global, and these ids only need to differ. */
-function createAlertEventId(): string {
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
-  );
-}
-
 export function generateDrive(options: GenerateDriveOptions): GeneratedDrive {
   const {
     seed,
@@ -93,6 +86,7 @@ export function generateDrive(options: GenerateDriveOptions): GeneratedDrive {
     throw new RangeError(`durationMs ${durationMs} must be at most ${MAX_DRIVE_DURATION_MS}`);
   }
   const engineModel = createEngineModel({ seed, isColdStart });
+  const findAlertEvents = createAlertEventFinder(startedAt);
   const sampleCount = Math.ceil(durationMs / SAMPLE_INTERVAL_MS);
   const chunks: SampleChunk[] = [];
   const alertEvents: AlertEvent[] = [];
@@ -109,25 +103,7 @@ export function generateDrive(options: GenerateDriveOptions): GeneratedDrive {
     if (hasRoute && elapsedMs % FIX_INTERVAL_MS === 0) {
       attachPosition(chunk, chunk.sampleCount - 1, engineModel.getGpsReading());
     }
-    for (const channel of ['oilTemp', 'coolantTemp'] as const) {
-      const { defaultThreshold: threshold, durationMs: holdMs } = ALERT_RULES[channel];
-      const value = values[channel] ?? 0;
-      const firingMs = elapsedMs + holdMs;
-      if (
-        value < threshold ||
-        firingMs >= durationMs ||
-        alertEvents.some((event) => event.channel === channel)
-      )
-        continue;
-      alertEvents.push({
-        id: createAlertEventId(),
-        channel,
-        value,
-        threshold,
-        at: startedAt + firingMs,
-        elapsedMs: firingMs,
-      });
-    }
+    alertEvents.push(...findAlertEvents(values, elapsedMs));
   }
 
   const readChunks: ChunkReader = (firstChunkIndex, chunkCount) =>

@@ -1,0 +1,68 @@
+import { truncateChunk } from '@engine-telemetry/core/drives/chunkBuilder';
+import type { Drive } from '@engine-telemetry/core/drives/drive';
+import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
+import {
+  getChunkCount,
+  getChunkSampleCount,
+  SAMPLES_PER_CHUNK,
+} from '@engine-telemetry/core/drives/sampleTiming';
+import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
+
+import type { AlertEventRepository } from '../../database/alertEventRepository';
+import type { DriveRepository } from '../../database/driveRepository';
+import type { RecordingRepository } from '../../database/recordingRepository';
+import type { Clock } from '../../services/clock';
+
+export interface StorageDependencies {
+  alertEventRepository: AlertEventRepository;
+  clock: Clock;
+  driveRepository: DriveRepository;
+  recordingRepository: RecordingRepository;
+}
+
+export async function readStoredChunk(
+  { driveRepository }: StorageDependencies,
+  driveId: string,
+  chunkIndex: number,
+): Promise<SampleChunk | null> {
+  const [chunk] = await driveRepository.createChunkReader(driveId)(chunkIndex, 1);
+  return chunk ?? null;
+}
+
+async function truncateLastChunk(
+  storage: StorageDependencies,
+  driveId: string,
+  sampleCount: number,
+): Promise<void> {
+  const chunkIndex = getChunkCount(sampleCount) - 1;
+  const chunkSampleCount = getChunkSampleCount(chunkIndex, sampleCount);
+  const chunk = await readStoredChunk(storage, driveId, chunkIndex);
+  if (chunk === null || chunk.sampleCount <= chunkSampleCount) return;
+  truncateChunk(chunk, chunkSampleCount);
+  await storage.recordingRepository.saveChunk(driveId, chunkIndex, chunk);
+}
+
+/** Keeps the first `sampleCount` stored samples, computes their totals and ends the drive. It is idempotent. */
+export async function finishDrive(
+  storage: StorageDependencies,
+  { id, state, sampleCount }: Pick<Drive, 'id' | 'state' | 'sampleCount'>,
+): Promise<void> {
+  await truncateLastChunk(storage, id, sampleCount);
+  const { summary, overview } = await summarizeDrive({
+    sampleCount,
+    readChunks: storage.driveRepository.createChunkReader(id),
+    alertEvents: await storage.alertEventRepository.listAlertEvents(id),
+    yieldToEventLoop: storage.clock.yieldToEventLoop,
+  });
+  await storage.recordingRepository.saveResult({ id, state, sampleCount, summary, overview });
+}
+
+/** Ends the drives that an earlier process left in state `recording`. Call it before starting a drive. */
+export async function finishInterruptedDrives(storage: StorageDependencies): Promise<void> {
+  for (const { id, lastChunkIndex } of await storage.recordingRepository.listUnfinishedDrives()) {
+    const chunkIndex = lastChunkIndex ?? 0;
+    const lastChunk = await readStoredChunk(storage, id, chunkIndex);
+    const sampleCount = chunkIndex * SAMPLES_PER_CHUNK + (lastChunk?.sampleCount ?? 0);
+    await finishDrive(storage, { id, state: 'interrupted', sampleCount });
+  }
+}

@@ -1,0 +1,36 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '../../services/services';
+import type { WriteObserver } from './driveWriter';
+
+export interface RecorderState {
+  /** `waiting`: the drive completed after a long silence, and the next frame starts a new one. */
+  status: 'idle' | 'recording' | 'waiting';
+  driveId: string | null;
+  /** `elapsedMs` and `sampleCount` change once a second. */
+  elapsedMs: number;
+  sampleCount: number;
+  /** True while the latest write of any drive has failed, including one that has been stopped. */
+  hasWriteError: boolean;
+}
+
+export const NO_DRIVE = { driveId: null, elapsedMs: 0, sampleCount: 0 };
+
+/** Maintains `hasWriteError`, and reports only the first of consecutive failures. */
+export function createWriteObserver(
+  store: StoreApi<RecorderState>,
+  reportError: Services['reportError'],
+): WriteObserver {
+  const failingDriveIds = new Set<string>();
+  return {
+    onWriteSuccess(driveId) {
+      if (failingDriveIds.delete(driveId)) store.setState({ hasWriteError: failingDriveIds.size > 0 });
+    },
+    onWriteFailure(driveId, error) {
+      if (failingDriveIds.has(driveId)) return;
+      failingDriveIds.add(driveId);
+      store.setState({ hasWriteError: true });
+      reportError('writeDrive', error);
+    },
+  };
+}
