@@ -10,6 +10,7 @@ import type { Dependencies } from './dependencies';
 import { addDriveRoutes } from './drives/driveRoutes';
 import { MINUTE_MS } from './durations';
 import { addGrantRoutes } from './grants/grantRoutes';
+import { drainConnectionsOnClose } from './http/drainConnections';
 import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/httpErrors';
 import { logSerializers } from './http/logSerializers';
@@ -41,6 +42,7 @@ export async function createApp({ logStream, ...dependencies }: AppOptions): Pro
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
+  drainConnectionsOnClose(app);
 
   await registerSecurityHeaders(app, config);
   await app.register(fastifyCookie);

@@ -56,7 +56,7 @@ export async function startTestServer(environment: Record<string, string> = {}):
   await migrateDatabase(database);
   const url = await app.listen({ host: '127.0.0.1', port: config.port });
   // The port is known only after listening.
-  config.publicUrl = environment.PUBLIC_URL ?? url;
+  if (environment.PUBLIC_URL === undefined) config.publicUrl = url;
   const apiClient = createNodeApiClient(url);
 
   return {

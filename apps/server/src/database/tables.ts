@@ -27,7 +27,7 @@ export interface Tables {
     ownerId: string;
     summary: JSONColumnType<DriveSummary>;
     /** Written when the upload completes. */
-    overview: JSONColumnType<DriveOverview | null, never>;
+    overview: JSONColumnType<DriveOverview | null, never, string | null>;
     isUploadComplete: GeneratedAlways<boolean>;
   };
   driveSamples: {

@@ -38,7 +38,7 @@ function parseRequest<TEndpoint extends Endpoint>(
     const schema = endpoint[part];
     if (schema !== undefined) input[part] = parseInput(schema, request[part], part);
   }
-  return input as ParsedInput<TEndpoint>;
+  return input;
 }
 
 export function createRouter(app: FastifyInstance, findRequestUser: FindRequestUser): Router {
