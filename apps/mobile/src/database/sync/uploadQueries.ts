@@ -11,6 +11,8 @@ export interface SyncCounts {
   failedDriveCount: number;
 }
 
+export const NO_SYNC_COUNTS: SyncCounts = { syncedDriveCount: 0, unsentDriveCount: 0, failedDriveCount: 0 };
+
 export interface UploadQueries {
   /** Makes the ended drives of `syncingOwnerId` pending, and every other drive without an online copy local. */
   queueDrives: (syncingOwnerId: string | null) => Promise<void>;
@@ -31,8 +33,8 @@ export interface UploadQueries {
     vehicleId: string | null,
   ) => Promise<'online' | 'unsent' | 'outsideAccount'>;
   getSyncCounts: (ownerId: string) => Promise<SyncCounts>;
-  /** Counts, for all accounts, the deleted drives and vehicles whose online copy still exists. */
-  countPendingDeletes: () => Promise<number>;
+  /** Counts the deleted drives and vehicles that are still online. An `ownerId` of null selects all accounts. */
+  countPendingDeletes: (ownerId: string | null) => Promise<number>;
 }
 
 export function createUploadQueries(database: Database): UploadQueries {
@@ -118,13 +120,15 @@ export function createUploadQueries(database: Database): UploadQueries {
          FROM drives WHERE owner_id = ? AND deleted = 0 AND state != 'recording'`,
         [ownerId],
       );
-      return counts ?? { syncedDriveCount: 0, unsentDriveCount: 0, failedDriveCount: 0 };
+      return counts ?? NO_SYNC_COUNTS;
     },
 
-    async countPendingDeletes() {
+    async countPendingDeletes(ownerId) {
+      const conditionSql =
+        'deleted = 1 AND synced_updated_at IS NOT NULL AND owner_id = coalesce(?, owner_id)';
       const rows = await database.selectRows(
-        `SELECT id FROM vehicles WHERE deleted = 1 AND synced_updated_at IS NOT NULL
-         UNION ALL SELECT id FROM drives WHERE deleted = 1 AND synced_updated_at IS NOT NULL`,
+        `SELECT 1 FROM vehicles WHERE ${conditionSql} UNION ALL SELECT 1 FROM drives WHERE ${conditionSql}`,
+        [ownerId, ownerId],
       );
       return rows.length;
     },

@@ -16,3 +16,7 @@ export function getRetryAdvice(error: unknown): string {
 export function describeRequestError(error: unknown, failureTitle: string): string {
   return getRefusalText(error) ?? `${failureTitle}. ${getRetryAdvice(error)}`;
 }
+
+export function isFieldError(error: unknown, field: string): error is ApiError {
+  return error instanceof ApiError && error.field === field;
+}

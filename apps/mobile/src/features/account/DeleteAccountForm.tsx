@@ -1,0 +1,79 @@
+import { accountDeletionSchema } from '@engine-telemetry/core/api/authEndpoints';
+import { formatCount } from '@engine-telemetry/core/format/numbers';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { FormField } from '../../ui/FormField';
+import { useShowToast } from '../../ui/Toast';
+import { isFieldError } from './describeRequestError';
+import { RequestErrorNotice } from './RequestErrorNotice';
+import { usePasswordInputProps } from './usePasswordInputProps';
+
+/** `onlineOnlyCount` is null while it is unknown or changing, which disables the deletion. */
+export function DeleteAccountForm({ onlineOnlyCount }: { onlineOnlyCount: number | null }): ReactNode {
+  const { accountSession } = useRuntime();
+  const showToast = useShowToast();
+  const passwordInputProps = usePasswordInputProps('current');
+  const [isLossWarningOpen, setIsLossWarningOpen] = useState(false);
+  const form = useForm({ resolver: valibotResolver(accountDeletionSchema), defaultValues: { password: '' } });
+  const deletion = useMutation({
+    mutationFn: accountSession.deleteAccount,
+    onSuccess: () => showToast({ message: 'Account deleted', icon: Check }),
+    onError(error) {
+      if (isFieldError(error, 'password')) form.setError('password', { message: error.message });
+    },
+  });
+
+  function deleteAccount(): void {
+    setIsLossWarningOpen(false);
+    deletion.mutate(form.getValues('password'));
+  }
+
+  function submitForm(): void {
+    void form.handleSubmit(onlineOnlyCount === 0 ? deleteAccount : () => setIsLossWarningOpen(true))();
+  }
+
+  return (
+    <Card style={styles.form}>
+      <FormField
+        {...passwordInputProps}
+        control={form.control}
+        name="password"
+        label="Password"
+        hint="Deleting your account can't be undone."
+        returnKeyType="done"
+      />
+      <RequestErrorNotice
+        title="Can't delete your account right now"
+        error={deletion.error}
+        excludedField="password"
+      />
+      <Button
+        label="Delete my account"
+        variant="danger"
+        disabled={onlineOnlyCount === null}
+        isLoading={deletion.isPending}
+        onPress={submitForm}
+      />
+      {isLossWarningOpen && onlineOnlyCount !== null && (
+        <ConfirmSheet
+          title={`Lose ${formatCount(onlineOnlyCount, 'drive')} for good?`}
+          message="A drive that isn't on this phone is deleted with your account."
+          confirmLabel="Delete anyway"
+          onConfirm={deleteAccount}
+          onCancel={() => setIsLossWarningOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 14 } });

@@ -1,0 +1,28 @@
+import { getActiveUserId } from '../account/accountSession';
+import { useAccount } from '../account/useAccount';
+import { useIsOnline } from './useIsOnline';
+
+const DELETE_TEXTS = {
+  drive: {
+    effect: 'Its online copy and its share links are deleted too.',
+    remainingAccess: 'Its links still work, and people with access can still see it,',
+  },
+  vehicle: {
+    effect: 'Its online copy is deleted too, and everyone you invited loses access.',
+    remainingAccess: 'They still have access',
+  },
+};
+
+/** Returns what a delete confirmation must say about the online copy, or null when there is none. */
+export function useOnlineDeleteText(
+  kind: 'drive' | 'vehicle',
+  { ownerId, hasOnlineCopy }: { ownerId: string | null; hasOnlineCopy: boolean },
+): string | null {
+  const userId = getActiveUserId(useAccount());
+  const isOnline = useIsOnline();
+  if (!hasOnlineCopy) return null;
+
+  const { effect, remainingAccess } = DELETE_TEXTS[kind];
+  if (userId !== ownerId) return `${effect} ${remainingAccess} until its owner signs in on this phone.`;
+  return isOnline ? effect : `${effect} ${remainingAccess} until this phone is back online.`;
+}
