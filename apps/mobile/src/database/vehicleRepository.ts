@@ -10,7 +10,7 @@ export interface StoredVehicle extends Vehicle {
   hasOnlineCopy: boolean;
   driveCount: number;
   lastDriveAt: number | null;
-  /** The name of the vehicle's most recently connected interface. */
+  /** The name of the remembered interface, when it belongs to this vehicle. */
   interfaceName: string | null;
 }
 
@@ -38,8 +38,7 @@ const SELECT_VEHICLES_SQL = `
     synced_updated_at IS NOT NULL AS hasOnlineCopy,
     (SELECT count(*) ${VEHICLE_DRIVES_SQL}) AS driveCount,
     (SELECT max(started_at) ${VEHICLE_DRIVES_SQL}) AS lastDriveAt,
-    (SELECT display_name FROM interfaces WHERE vehicle_id = vehicles.id
-     ORDER BY last_connected_at DESC LIMIT 1) AS interfaceName
+    (SELECT display_name FROM interfaces WHERE vehicle_id = vehicles.id AND remembered = 1) AS interfaceName
   FROM vehicles WHERE deleted = 0`;
 
 export function createVehicleRepository(database: Database): VehicleRepository {

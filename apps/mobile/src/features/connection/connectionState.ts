@@ -13,6 +13,8 @@ export type ConnectionStatus = 'idle' | 'scanning' | 'connecting' | 'live' | 'lo
 /** Why an established link yields no valid frame. */
 export type ConnectionHint = 'noBytes' | 'invalidBytes';
 
+export type BluetoothProblem = 'unsupported' | 'permissionDenied' | 'permissionRequired' | 'adapterOff';
+
 export interface LinkState {
   status: ConnectionStatus;
   hint: ConnectionHint | null;
@@ -28,4 +30,16 @@ export const IDLE_LINK_STATE: LinkState = { status: 'idle', hint: null, nextRetr
 
 export function isBluetoothReady({ adapterState, permission }: BluetoothAvailability): boolean {
   return adapterState === 'on' && permission === 'granted';
+}
+
+/** Returns null when Bluetooth is ready, and while its state is still unknown. */
+export function findBluetoothProblem({
+  adapterState,
+  permission,
+}: BluetoothAvailability): BluetoothProblem | null {
+  if (adapterState === 'unsupported') return 'unsupported';
+  if (permission === 'denied') return 'permissionDenied';
+  if (adapterState === 'unknown') return null;
+  if (permission === 'undetermined') return 'permissionRequired';
+  return adapterState === 'off' ? 'adapterOff' : null;
 }

@@ -1,8 +1,11 @@
+import type { VehicleDetails } from '@engine-telemetry/core/vehicles/vehicleForm';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { TableName } from '../../database/database';
 import type { StoredVehicle } from '../../database/vehicleRepository';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useServices } from '../../services/ServicesContext';
+import { usePreference } from '../preferences/usePreference';
 
 const SOURCE_TABLES: TableName[] = ['vehicles', 'drives', 'interfaces'];
 
@@ -22,4 +25,18 @@ export function useVehicle(vehicleId: string): UseQueryResult<StoredVehicle | nu
     queryFn: () => vehicleRepository.getVehicle(vehicleId),
     meta: { tables: SOURCE_TABLES },
   });
+}
+
+/** Returns a function that stores a new vehicle for the signed-in user, and assigns `interfaceId` to it. */
+export function useCreateVehicle(
+  interfaceId: string | undefined,
+): (details: VehicleDetails) => Promise<void> {
+  const { vehicleRepository } = useRuntime();
+  const { clock, createUuid } = useServices();
+  const ownerId = usePreference('account')?.id ?? null;
+  return (details) =>
+    vehicleRepository.createVehicle(
+      { ...details, id: createUuid(), ownerId, createdAt: clock.getEpochMs() },
+      interfaceId,
+    );
 }

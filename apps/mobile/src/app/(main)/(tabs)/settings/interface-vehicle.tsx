@@ -1,0 +1,1 @@
+export { InterfaceVehicleScreen as default } from '../../../../features/connection/InterfaceVehicleScreen';

@@ -1,0 +1,1 @@
+export { InterfaceScreen as default } from '../../../../features/connection/InterfaceScreen';

@@ -1,0 +1,28 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+
+import type { StoredInterface } from '../../database/interfaceRepository';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { navigateBack } from '../../ui/navigateBack';
+import { Screen } from '../../ui/Screen';
+import { TitleHeader } from '../../ui/ScreenHeader';
+import { InterfaceVehiclePicker } from '../connection/InterfaceVehiclePicker';
+import { ScanRings } from './ScanRings';
+
+/** The last step of pairing an interface that has no vehicle. */
+export function PairedScreen({ storedInterface }: { storedInterface: StoredInterface }): ReactNode {
+  return (
+    <Screen
+      header={<TitleHeader title="Connected" />}
+      footer={<Button label="Skip" variant="plain" onPress={navigateBack} />}
+    >
+      <AppText color="textSecondary">
+        {storedInterface.displayName} will connect by itself from now on, and each drive is filed under its
+        car.
+      </AppText>
+      <ScanRings icon={Check} color="success" />
+      <InterfaceVehiclePicker storedInterface={storedInterface} onAssigned={navigateBack} />
+    </Screen>
+  );
+}

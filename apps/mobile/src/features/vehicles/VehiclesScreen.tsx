@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { LoadErrorView } from '../../ui/LoadErrorView';
+import { LoadingView } from '../../ui/LoadingView';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/Screen';
+import { TitleHeader } from '../../ui/ScreenHeader';
+import { Section } from '../../ui/Section';
+import { StateView } from '../../ui/StateView';
+import { useParkedGuard } from '../parkedLock/useParkedGuard';
+import { usePreference } from '../preferences/usePreference';
+import { PendingDeletesNotice } from '../sync/PendingDeletesNotice';
+import { CarIllustration } from './CarIllustration';
+import { useVehicles } from './useVehicles';
+import { VehicleCard } from './VehicleCard';
+
+function VehicleList({ onAdd }: { onAdd: () => void }): ReactNode {
+  const query = useVehicles();
+  if (query.isPending) return <LoadingView label="Loading vehicles" />;
+  if (query.isError)
+    return <LoadErrorView title="Couldn't load your vehicles" onRetry={() => void query.refetch()} />;
+  if (query.data.length > 0)
+    return query.data.map((vehicle) => <VehicleCard key={vehicle.id} vehicle={vehicle} />);
+
+  return (
+    <StateView
+      illustration={<CarIllustration width={240} />}
+      title="No vehicles yet"
+      message="Add your car to keep its drives together and compare one tune with the next."
+      action={{ label: 'Add your car', onPress: onAdd }}
+    />
+  );
+}
+
+export function VehiclesScreen(): ReactNode {
+  const isSignedIn = usePreference('account') !== null;
+  const runWhenParked = useParkedGuard();
+  const openNewVehicle = (): void => runWhenParked(() => router.push('/vehicles/new'));
+  const addButton = <IconButton icon={Plus} label="Add vehicle" color="accent" onPress={openNewVehicle} />;
+
+  return (
+    <Screen header={<TitleHeader title="Vehicles" actions={addButton} />}>
+      <PendingDeletesNotice />
+      <VehicleList onAdd={openNewVehicle} />
+      {isSignedIn && (
+        <Section title="Other people's cars">
+          <RowGroup>
+            <ListRow
+              icon={Users}
+              label="Shared with me"
+              hasChevron
+              onPress={() => router.push('/vehicles/shared')}
+            />
+          </RowGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}
