@@ -3,12 +3,16 @@ import { Platform } from 'react-native';
 import { createExpoSecureStorage } from '../src/adapters/expoSecureStorage';
 import { createHttpApiClient } from '../src/adapters/httpApiClient';
 import { createHttpAuthClient } from '../src/adapters/httpAuthClient';
+import { createHttpSharingApi } from '../src/adapters/httpSharingApi';
 import { createHttpSyncApi } from '../src/adapters/httpSyncApi';
+import type { SharingApi } from '../src/services/sharingApi';
 import { createFakeAccountServices, type FakeAccountServices } from './fakes/fakeAccountServices';
 import { createFakeSecureStorage } from './fakes/fakeSecureStorage';
 
 /** Returns HTTP clients for `serverUrl` that obey the simulated offline switch, or without it the in-memory fakes. */
-export function createDevAccountServices(serverUrl: string | undefined): FakeAccountServices {
+export function createDevAccountServices(
+  serverUrl: string | undefined,
+): FakeAccountServices & { sharingApi?: SharingApi } {
   const fakes = createFakeAccountServices();
   if (serverUrl === undefined) {
     fakes.fakeServer.createAccount({ email: 'owner@example.com', password: 'telemetry' });
@@ -22,6 +26,7 @@ export function createDevAccountServices(serverUrl: string | undefined): FakeAcc
   return {
     ...fakes,
     authClient: createHttpAuthClient(apiClient),
+    sharingApi: createHttpSharingApi(apiClient),
     syncApi: createHttpSyncApi(apiClient),
     secureStorage: Platform.OS === 'web' ? createFakeSecureStorage(localStorage) : createExpoSecureStorage(),
   };

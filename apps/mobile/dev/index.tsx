@@ -40,4 +40,5 @@ function DevTools({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
+services.ecuSimulator.startSimulation();
 startApp(services, DevTools);

@@ -3,6 +3,7 @@ import type { Database } from './database';
 import { createDriveRepository, type DriveRepository } from './driveRepository';
 import { createInterfaceRepository, type InterfaceRepository } from './interfaceRepository';
 import { createPreferenceRepository, type PreferenceRepository } from './preferenceRepository';
+import { createRecordingRepository, type RecordingRepository } from './recordingRepository';
 import { createSyncRepository, type SyncRepository } from './syncRepository';
 import { createVehicleRepository, type VehicleRepository } from './vehicleRepository';
 
@@ -13,6 +14,7 @@ export interface Repositories {
   interfaceRepository: InterfaceRepository;
   vehicleRepository: VehicleRepository;
   syncRepository: SyncRepository;
+  recordingRepository: RecordingRepository;
 }
 
 export function createRepositories(database: Database): Repositories {
@@ -23,5 +25,6 @@ export function createRepositories(database: Database): Repositories {
     interfaceRepository: createInterfaceRepository(database),
     vehicleRepository: createVehicleRepository(database),
     syncRepository: createSyncRepository(database),
+    recordingRepository: createRecordingRepository(database),
   };
 }

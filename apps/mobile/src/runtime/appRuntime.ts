@@ -2,9 +2,13 @@ import { openDatabase, type Database } from '../database/database';
 import { createRepositories, type Repositories } from '../database/repositories';
 import { createAccountSession, type AccountSession } from '../features/account/accountSession';
 import { startAlerts, type AlertRuntime } from '../features/alerts/alertRuntime';
+import { startCompanions } from '../features/companions/startCompanions';
+import { superviseBackgroundService } from '../features/companions/superviseBackgroundService';
 import { createConnection, type Connection } from '../features/connection/connection';
+import { startMonitoring } from '../features/monitoring/startMonitoring';
 import { createParkedLock, type ParkedLock } from '../features/parkedLock/parkedLock';
 import { loadPreferences, type Preferences } from '../features/preferences/preferences';
+import { startRecordingRuntime, type RecordingRuntime } from '../features/recording/recordingRuntime';
 import { createDriveDownloader, type DriveDownloader } from '../features/sync/driveDownloader';
 import { createSyncEngine, type SyncEngine } from '../features/sync/syncEngine';
 import { createLiveGauges, type LiveGauges } from '../features/telemetry/liveGauges';
@@ -12,7 +16,7 @@ import { createLiveTelemetry, type LiveTelemetry } from '../features/telemetry/l
 import type { Services } from '../services/services';
 
 /** The objects that live as long as the process and work with no screen mounted. */
-export interface AppRuntime extends Repositories, AlertRuntime {
+export interface AppRuntime extends Repositories, AlertRuntime, RecordingRuntime {
   database: Database;
   preferences: Preferences;
   telemetry: LiveTelemetry;
@@ -34,12 +38,26 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const dependencies = { ...services, ...foundation };
 
   const connection = await createConnection(dependencies);
-  const alerts = startAlerts({ ...dependencies, connection });
+  const recording = startRecordingRuntime({ ...dependencies, connection });
+  const alerts = startAlerts({ ...dependencies, ...recording, connection });
   const liveGauges = createLiveGauges({ ...dependencies, ...alerts, connection });
 
   const accountSession = createAccountSession(dependencies);
   const syncEngine = createSyncEngine({ ...dependencies, accountSession });
   const driveDownloader = createDriveDownloader({ ...dependencies, accountSession });
 
-  return { ...foundation, ...alerts, connection, liveGauges, accountSession, syncEngine, driveDownloader };
+  const runtime = {
+    ...foundation,
+    ...recording,
+    ...alerts,
+    connection,
+    liveGauges,
+    accountSession,
+    syncEngine,
+    driveDownloader,
+  };
+  startMonitoring({ ...services, ...runtime });
+  startCompanions({ ...services, ...runtime });
+  superviseBackgroundService({ ...services, ...runtime });
+  return runtime;
 }

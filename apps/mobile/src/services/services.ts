@@ -7,11 +7,13 @@ import type { BluetoothProfile } from './bluetoothProfiles';
 import type { Clock } from './clock';
 import type { CompanionDisplay } from './companionDisplay';
 import type { FileExporter } from './fileExporter';
+import type { LocationProvider } from './locationProvider';
 import type { MetricsReporter } from './metricsReporter';
 import type { NetworkMonitor } from './networkMonitor';
 import type { Notifier } from './notifier';
 import type { RouteMap } from './routeMap';
 import type { SecureStorage } from './secureStorage';
+import type { SharingApi } from './sharingApi';
 import type { SqlDatabase } from './sqlDatabase';
 import type { SyncApi } from './syncApi';
 import type { SystemUi } from './systemUi';
@@ -38,4 +40,6 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
   syncApi: SyncApi;
+  locationProvider: LocationProvider;
+  sharingApi: SharingApi;
 }

@@ -1,10 +1,13 @@
+import type { AlertEventRepository } from '../../database/alertEventRepository';
 import type { InterfaceRepository } from '../../database/interfaceRepository';
 import type { Services } from '../../services/services';
 import type { Connection } from '../connection/connection';
 import type { ParkedLock } from '../parkedLock/parkedLock';
 import type { Preferences } from '../preferences/preferences';
+import type { Recorder } from '../recording/recorder';
 import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import { createAlarm, type Alarm } from './alarm';
+import { startAlertDelivery } from './alertDelivery';
 import { createAlertMonitor, type AlertMonitor } from './alertMonitor';
 import { createAlertSignals, type AlertSignals } from './alertSignals';
 import { startDataLossWarning } from './dataLossWarning';
@@ -23,10 +26,12 @@ interface Dependencies extends Pick<
   Services,
   'alarmPlayer' | 'appLifecycle' | 'clock' | 'createUuid' | 'notifier' | 'reportError'
 > {
+  alertEventRepository: AlertEventRepository;
   connection: Connection;
   interfaceRepository: InterfaceRepository;
   parkedLock: ParkedLock;
   preferences: Preferences;
+  recorder: Recorder;
   telemetry: LiveTelemetry;
 }
 
@@ -36,6 +41,7 @@ export function startAlerts(dependencies: Dependencies): AlertRuntime {
   const oilPressureSensor = createOilPressureSensor(dependencies);
   const alertMonitor = createAlertMonitor({ ...dependencies, alarm, oilPressureSensor });
   const testAlert = createTestAlert({ ...dependencies, alarm, alertSignals });
+  startAlertDelivery({ ...dependencies, alertMonitor, alertSignals });
   startDataLossWarning({ ...dependencies, alertSignals });
   startNotificationPrompt(dependencies);
   return { alarm, alertMonitor, alertSignals, testAlert };

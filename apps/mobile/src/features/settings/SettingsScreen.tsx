@@ -16,8 +16,12 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
+import { AccountRow } from '../account/AccountRow';
+import { MonitoringRow } from '../monitoring/MonitoringRow';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { usePreference } from '../preferences/usePreference';
+import { AutomaticRecordingRow, RecordRouteRow } from '../recording/RecordingSettingRows';
+import { StorageRow } from '../storage/StorageRow';
 import { APPEARANCE_OPTIONS } from './AppearanceScreen';
 import { UNIT_SYSTEMS } from './UnitsScreen';
 
@@ -42,6 +46,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<TitleHeader title="Settings" />}>
       <ParkedOnly>
+        <AccountRow />
         <Section title="Driving">
           <RowGroup>
             <LinkRow
@@ -50,6 +55,8 @@ export function SettingsScreen(): ReactNode {
               label="Alerts"
               value={`${formatThreshold('oilTemp')} · ${formatThreshold('coolantTemp')}`}
             />
+            <AutomaticRecordingRow />
+            <RecordRouteRow />
           </RowGroup>
         </Section>
         <Section title="Display">
@@ -73,6 +80,8 @@ export function SettingsScreen(): ReactNode {
           <RowGroup>
             <LinkRow href="/settings/interface" icon={Bluetooth} label="Interface" value={interfaceName} />
             <LinkRow href="/settings/diagnostics" icon={Activity} label="Diagnostics" />
+            <StorageRow />
+            <MonitoringRow />
             <LinkRow href="/settings/about" icon={Info} label="About" />
           </RowGroup>
         </Section>

@@ -1,0 +1,46 @@
+import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HEADER_HEIGHT } from '../../ui/ScreenHeader';
+import { AlertBanner } from '../alerts/AlertBanner';
+import { useAlertBannerTitles } from '../alerts/useAlertBannerTitles';
+import { GpsIndicator } from '../recording/GpsIndicator';
+import { RecordBar } from '../recording/RecordBar';
+import { ConnectionPill } from './ConnectionPill';
+import { DashboardTitle } from './DashboardTitle';
+
+/** Its height is fixed, so that no message moves the tiles. */
+export function DashboardHeader({ hasRecordBar }: { hasRecordBar: boolean }): ReactNode {
+  const hasAlert = useAlertBannerTitles().length > 0;
+  return (
+    <View style={styles.header}>
+      {hasAlert ? (
+        <AlertBanner style={styles.banner} />
+      ) : (
+        <>
+          <DashboardTitle />
+          <GpsIndicator />
+        </>
+      )}
+      <ConnectionPill />
+      {hasRecordBar && (
+        <View style={styles.recordBar}>
+          <RecordBar isCompact />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: LAYOUT.gap,
+    marginHorizontal: LAYOUT.screenPadding,
+  },
+  banner: { flex: 1 },
+  recordBar: { width: '50%', paddingLeft: LAYOUT.gap / 2, marginLeft: -LAYOUT.gap / 2 },
+});

@@ -1,0 +1,89 @@
+import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { useServices } from '../../services/ServicesContext';
+import { AppLogo } from '../../ui/AppLogo';
+import { AppText } from '../../ui/AppText';
+import { Screen } from '../../ui/Screen';
+import { TitleHeader } from '../../ui/ScreenHeader';
+import { StateView } from '../../ui/StateView';
+import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { RecordBar } from '../recording/RecordBar';
+import { DashboardHeader } from './DashboardHeader';
+import { TileGrid } from './TileGrid';
+
+const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
+const MAX_COMPACT_HEIGHT = 700;
+
+function useKeepAwakeWhileFocused(): void {
+  const { systemUi, reportError } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      function setKeepAwake(isEnabled: boolean): void {
+        systemUi.setKeepAwake(isEnabled).catch((error: unknown) => reportError('setKeepAwake', error));
+      }
+      setKeepAwake(true);
+      return () => setKeepAwake(false);
+    }, [systemUi, reportError]),
+  );
+}
+
+function DisclaimerFooter(): ReactNode {
+  return (
+    <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2} style={styles.footer}>
+      Not a certified instrument
+    </AppText>
+  );
+}
+
+function GaugeDashboard(): ReactNode {
+  useKeepAwakeWhileFocused();
+  const { height } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const isLandscapePhone = isWide && height <= MAX_LANDSCAPE_PHONE_HEIGHT;
+  const stackedArrangement = isWide ? 'stackedWide' : 'stacked';
+
+  return (
+    <Screen
+      header={<DashboardHeader hasRecordBar={isLandscapePhone} />}
+      hasBanner={false}
+      isScrollable={false}
+      isFullWidth
+    >
+      <View style={styles.content}>
+        <TileGrid arrangement={isLandscapePhone ? 'sideBySide' : stackedArrangement} />
+        {!isLandscapePhone && <RecordBar isCompact={height <= MAX_COMPACT_HEIGHT} />}
+      </View>
+      <DisclaimerFooter />
+    </Screen>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const { connection, recorder } = useRuntime();
+  const hasInterface = useStore(connection.store, (state) => state.rememberedInterface !== null);
+  // Stop must stay reachable when the interface is forgotten during a recording.
+  const isRecorderIdle = useStore(recorder.store, (state) => state.status === 'idle');
+  if (hasInterface || !isRecorderIdle) return <GaugeDashboard />;
+
+  return (
+    <Screen header={<TitleHeader title="Dashboard" />}>
+      <StateView
+        illustration={<AppLogo size={120} />}
+        title="No interface connected"
+        message="Pair the Bluetooth interface on your ECU to see live gauges, get alerts and record drives."
+        action={{ label: 'Connect', onPress: () => router.navigate('/connect') }}
+      />
+      <DisclaimerFooter />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: LAYOUT.gap, paddingHorizontal: LAYOUT.screenPadding },
+  footer: { paddingVertical: 4, fontSize: 11, lineHeight: 14, textAlign: 'center' },
+});

@@ -1,0 +1,58 @@
+import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
+
+export const DIAL_COUNT = 2;
+
+/** `stacked` and `stackedWide` put the dials above two or four columns; `sideBySide` puts them left of two. */
+export type TileArrangement = 'stacked' | 'stackedWide' | 'sideBySide';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface TileFrame extends Size {
+  left: number;
+  top: number;
+}
+
+/** The height of the dial row as a multiple of another row's height. */
+const DIAL_ROW_WEIGHTS = { stacked: 1.55, stackedWide: 2.6 };
+
+/** Divides `area` into rows of `columnCount` frames. The frames of an incomplete last row share its width. */
+function divideArea(area: TileFrame, tileCount: number, columnCount: number): TileFrame[] {
+  const height = area.height / Math.ceil(tileCount / columnCount);
+  return Array.from({ length: tileCount }, (_, tileIndex) => {
+    const rowIndex = Math.floor(tileIndex / columnCount);
+    const width = area.width / Math.min(columnCount, tileCount - rowIndex * columnCount);
+    return {
+      left: area.left + (tileIndex % columnCount) * width,
+      top: area.top + rowIndex * height,
+      width: width - LAYOUT.gap,
+      height: height - LAYOUT.gap,
+    };
+  });
+}
+
+/** Returns one frame per tile. Together they fill `gridSize` exactly, so the dashboard never scrolls. */
+export function getTileFrames(tileCount: number, gridSize: Size, arrangement: TileArrangement): TileFrame[] {
+  // Every frame is followed by one gap, so the area extends one gap beyond the grid.
+  const area = { left: 0, top: 0, width: gridSize.width + LAYOUT.gap, height: gridSize.height + LAYOUT.gap };
+  const barCount = tileCount - DIAL_COUNT;
+  if (barCount <= 0) return divideArea(area, tileCount, area.width > area.height ? DIAL_COUNT : 1);
+
+  if (arrangement === 'sideBySide') {
+    const width = area.width / 2;
+    return [
+      ...divideArea({ ...area, width }, DIAL_COUNT, DIAL_COUNT),
+      ...divideArea({ ...area, left: width, width }, barCount, 2),
+    ];
+  }
+
+  const columnCount = arrangement === 'stacked' ? 2 : 4;
+  const dialWeight = DIAL_ROW_WEIGHTS[arrangement];
+  const dialHeight = (area.height * dialWeight) / (dialWeight + Math.ceil(barCount / columnCount));
+  return [
+    ...divideArea({ ...area, height: dialHeight }, DIAL_COUNT, DIAL_COUNT),
+    ...divideArea({ ...area, top: dialHeight, height: area.height - dialHeight }, barCount, columnCount),
+  ];
+}

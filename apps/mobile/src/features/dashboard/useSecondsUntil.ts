@@ -1,0 +1,17 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+
+const POLL_INTERVAL_MS = 250;
+
+/** Counts down the whole seconds, at least 1, until the monotonic time `targetTimeMs`. */
+export function useSecondsUntil(targetTimeMs: number | null): number | null {
+  const { clock } = useServices();
+  const subscribeToTime = useCallback(
+    (listener: () => void) => clock.startInterval(listener, POLL_INTERVAL_MS),
+    [clock],
+  );
+  return useSyncExternalStore(subscribeToTime, () =>
+    targetTimeMs === null ? null : Math.max(1, Math.ceil((targetTimeMs - clock.getMonotonicMs()) / 1_000)),
+  );
+}
