@@ -10,7 +10,7 @@ import { idSchema } from './fields';
 import { createUrlIntegerSchema, driveParamsSchema, shareTokenParamsSchema } from './urlFields';
 
 const DEFAULT_PAGE_SIZE = 30;
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 export const MAX_CHUNKS_PER_REQUEST = 30;
 
 const listedDriveSchema = v.object({ ...driveSchema.entries, vehicleName: v.nullable(v.string()) });

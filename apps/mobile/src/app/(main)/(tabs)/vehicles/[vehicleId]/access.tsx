@@ -1,0 +1,1 @@
+export { VehicleAccessScreen as default } from '../../../../../features/sharing/access/VehicleAccessScreen';

@@ -1,0 +1,1 @@
+export { SharedHistoryScreen as default } from '../../../../../features/sharing/sharedWithMe/SharedHistoryScreen';

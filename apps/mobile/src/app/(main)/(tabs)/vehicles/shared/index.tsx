@@ -1,0 +1,1 @@
+export { SharedVehiclesScreen as default } from '../../../../../features/sharing/sharedWithMe/SharedVehiclesScreen';

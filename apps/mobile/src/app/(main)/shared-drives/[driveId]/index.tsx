@@ -1,0 +1,1 @@
+export { SharedDriveScreen as default } from '../../../../features/sharing/sharedWithMe/SharedDriveScreen';

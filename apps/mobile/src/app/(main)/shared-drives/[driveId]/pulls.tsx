@@ -1,0 +1,1 @@
+export { SharedPullsScreen as default } from '../../../../features/sharing/sharedWithMe/SharedPullsScreen';

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import type { StoredDrive } from '../../database/driveRows';
+import { Sheet } from '../../ui/Sheet';
+import { getActiveUserId } from '../account/accountSession';
+import { useAccount } from '../account/useAccount';
+import { ParkedOnly } from '../parkedLock/ParkedOnly';
+import { UnsyncedDriveNotice } from '../sync/UnsyncedDriveNotice';
+import { ShareLinkPanel } from './links/ShareLinkPanel';
+
+export function ShareLinkSheet({ drive, onClose }: { drive: StoredDrive; onClose: () => void }): ReactNode {
+  const activeUserId = getActiveUserId(useAccount());
+  const isShareable = drive.hasOnlineCopy && drive.ownerId === activeUserId;
+  const message = isShareable
+    ? 'Anyone with the link can view it. No account needed.'
+    : 'A link opens the online copy of a drive.';
+  return (
+    <Sheet title="Share this drive" message={message} onClose={onClose}>
+      <ParkedOnly>
+        {isShareable ? (
+          <ShareLinkPanel driveId={drive.id} />
+        ) : (
+          <UnsyncedDriveNotice drive={drive} onNavigate={onClose} />
+        )}
+      </ParkedOnly>
+    </Sheet>
+  );
+}
