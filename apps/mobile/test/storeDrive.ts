@@ -8,6 +8,7 @@ import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 import { insertAlertEvent } from '../src/database/alertEventRepository';
 import type { Database } from '../src/database/database';
 import { writeChunk, writeOverview } from '../src/database/driveContents';
+import type { Repositories } from '../src/database/repositories';
 import type { SqlValue } from '../src/services/sqlDatabase';
 
 interface DriveOptions {
@@ -18,6 +19,15 @@ interface DriveOptions {
   /** Further values by column name of the `drives` table. */
   row?: Record<string, SqlValue>;
 }
+
+export const OIL_ALERT_EVENT: AlertEvent = {
+  id: randomUUID(),
+  channel: 'oilTemp',
+  value: 121,
+  threshold: 120,
+  at: 0,
+  elapsedMs: 100,
+};
 
 const SHORT_CHUNK = {
   sampleCount: 2,
@@ -58,4 +68,15 @@ export async function storeDrive(
     }
   });
   return id;
+}
+
+export function storeVehicle({ vehicleRepository }: Repositories, vehicle: { id: string; name: string }) {
+  return vehicleRepository.createVehicle({
+    ...vehicle,
+    ownerId: null,
+    make: null,
+    model: null,
+    year: null,
+    createdAt: 0,
+  });
 }

@@ -1,19 +1,11 @@
 import { createNodeSqlDatabase } from '../../dev/fakes/nodeSqlDatabase';
-import { storeDrive } from '../../test/storeDrive';
+import { OIL_ALERT_EVENT, storeDrive } from '../../test/storeDrive';
 import { openDatabase } from './database';
 import { createDriveRepository } from './driveRepository';
 
 const FIRST_PAGE = { vehicleId: null, cursor: null, limit: 10 };
 const SYNCED_ROW = { owner_id: 'owner', sync_state: 'synced', updated_at: 5000, synced_updated_at: 5000 };
 const FULL_CHUNK = { sampleCount: 600, columns: { rpm: new Array(600).fill(900) } };
-const ALERT_EVENT = {
-  id: 'event',
-  channel: 'oilTemp',
-  value: 121,
-  threshold: 120,
-  at: 0,
-  elapsedMs: 100,
-} as const;
 
 async function createFixture() {
   const connection = createNodeSqlDatabase();
@@ -118,7 +110,7 @@ describe('deleting a drive', () => {
     const { database, repository } = await createFixture();
     const otherDriveId = await storeDrive(database);
 
-    await repository.deleteDrive(await storeDrive(database, { alertEvents: [ALERT_EVENT] }));
+    await repository.deleteDrive(await storeDrive(database, { alertEvents: [OIL_ALERT_EVENT] }));
 
     const remainingIds = await database.selectRows(
       `SELECT id FROM drives UNION SELECT drive_id FROM drive_samples

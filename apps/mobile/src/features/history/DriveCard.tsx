@@ -15,6 +15,7 @@ import { Statistic } from '../../ui/Statistic';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { usePreference } from '../preferences/usePreference';
+import { DriveThumbnail } from './DriveThumbnail';
 
 const STATISTIC_KEYS = ['duration', 'maxOilTemp', 'maxCoolantTemp'] as const;
 

@@ -1,0 +1,1 @@
+export { OwnDriveScreen as default } from '../../../../features/driveActions/OwnDriveScreen';
