@@ -22,7 +22,7 @@ export interface FakeAccountServices {
 
 export function createFakeServer(): FakeServer {
   const authServer = createFakeAuthServer();
-  return { ...authServer, syncApi: createFakeSyncApi(authServer.getUserId) };
+  return { ...authServer, syncApi: createFakeSyncApi(authServer) };
 }
 
 /** Creates one phone's account services. Several phones can share a `fakeServer`. */

@@ -21,6 +21,8 @@ export interface FakeAuthServer {
   /** Throws a 401 error when `sessionToken` is not valid. */
   getUserId: (sessionToken: string) => string;
   endSessions: (email: string) => void;
+  /** Emits the user id of each deleted account. */
+  subscribeToDeletions: Subscribe<string>;
 }
 
 function generateDigits(digitCount: number): string {
@@ -32,6 +34,7 @@ export function createFakeAuthServer(): FakeAuthServer {
   const accountsByToken = new Map<string, Account>();
   const codesByEmail = new Map<string, string>();
   const sentCodes = createEventChannel<{ email: string; code: string }>();
+  const deletions = createEventChannel<string>();
 
   function startSession(account: Account): Session {
     const token = generateDigits(43);
@@ -41,7 +44,8 @@ export function createFakeAuthServer(): FakeAuthServer {
 
   function getAccount(sessionToken: string): Account {
     const account = accountsByToken.get(sessionToken);
-    if (account === undefined) throw new ApiError({ status: 401, message: 'Sign in to continue.' });
+    if (account === undefined)
+      throw new ApiError({ status: 401, message: 'Your sign-in has expired. Sign in again.' });
     return account;
   }
 
@@ -109,6 +113,7 @@ export function createFakeAuthServer(): FakeAuthServer {
       const account = getAccount(sessionToken);
       if (account.password !== password) return rejectPassword('The password is wrong.');
       accountsByEmail.delete(account.email);
+      deletions.emitEvent(account.id);
       endSessions(account.email);
       return Promise.resolve();
     },
@@ -121,5 +126,6 @@ export function createFakeAuthServer(): FakeAuthServer {
     subscribeToCodes: sentCodes.subscribe,
     getUserId: (sessionToken) => getAccount(sessionToken).id,
     endSessions,
+    subscribeToDeletions: deletions.subscribe,
   };
 }

@@ -6,6 +6,7 @@ import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drive
 import type { Vehicle } from '@engine-telemetry/core/vehicles/vehicle';
 
 import type { SyncApi } from '../../src/services/syncApi';
+import type { FakeAuthServer } from './fakeAuthServer';
 
 interface DriveUpload {
   drive: Drive;
@@ -21,7 +22,10 @@ interface OwnerTables {
 }
 
 function createNotFoundError(): ApiError {
-  return new ApiError({ status: 404, message: 'This is no longer available.' });
+  return new ApiError({
+    status: 404,
+    message: 'This has been deleted, or your account has no access to it.',
+  });
 }
 
 function findMissingChunkIndexes({ drive, chunks }: DriveUpload): number[] {
@@ -36,9 +40,10 @@ function resolveVehicleId(tables: OwnerTables, vehicleId: string | null): string
   throw new ApiError({ status: 422, message, field: 'vehicleId' });
 }
 
-/** The sync routes in memory. `getUserId` throws for a session token that is not valid. */
-export function createFakeSyncApi(getUserId: (sessionToken: string) => string): SyncApi {
+/** The sync routes in memory. */
+export function createFakeSyncApi({ getUserId, subscribeToDeletions }: FakeAuthServer): SyncApi {
   const tablesByOwnerId = new Map<string, OwnerTables>();
+  subscribeToDeletions((ownerId) => tablesByOwnerId.delete(ownerId));
 
   function getTables(sessionToken: string): OwnerTables {
     const ownerId = getUserId(sessionToken);

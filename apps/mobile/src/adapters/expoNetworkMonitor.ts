@@ -4,6 +4,8 @@ import { createEventChannel } from '../services/eventChannel';
 import type { NetworkMonitor } from '../services/networkMonitor';
 import type { Services } from '../services/services';
 
+const STATE_KEYS = ['type', 'isConnected', 'isInternetReachable'] as const;
+
 export function createExpoNetworkMonitor(reportError: Services['reportError']): NetworkMonitor {
   const changes = createEventChannel<boolean>();
   let latestState: NetworkState | null = null;
@@ -14,6 +16,8 @@ export function createExpoNetworkMonitor(reportError: Services['reportError']): 
   }
 
   function applyState(state: NetworkState): void {
+    // Android repeats the state on every change of capabilities, such as bandwidth, which is often in a moving car.
+    if (STATE_KEYS.every((key) => state[key] === latestState?.[key])) return;
     latestState = state;
     changes.emitEvent(isOnline());
   }

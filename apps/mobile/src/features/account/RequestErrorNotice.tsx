@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '../../ui/Notice';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { getRefusalText, getRetryAdvice, isFieldError } from './describeRequestError';
+import { getErrorAdvice, isFieldError } from './describeRequestError';
 
 interface RequestErrorNoticeProps {
   title: string;
@@ -27,7 +27,7 @@ export function RequestErrorNotice({
       icon={CloudAlert}
       tone="danger"
       title={title}
-      message={getRefusalText(error) ?? getRetryAdvice(error)}
+      message={getErrorAdvice(error)}
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );

@@ -41,7 +41,7 @@ export function getActiveUserId({ user, isSessionExpired }: AccountState): strin
 }
 
 function createUnauthenticatedError(): ApiError {
-  return new ApiError({ status: 401, message: 'Sign in to continue.' });
+  return new ApiError({ status: 401, message: 'Your sign-in has expired. Sign in again.' });
 }
 
 export function createAccountSession(dependencies: Dependencies): AccountSession {
@@ -87,7 +87,7 @@ export function createAccountSession(dependencies: Dependencies): AccountSession
     sendRequest: (sessionToken: string) => Promise<Result>,
   ): Promise<Result> {
     const stateAtStart = store.getState();
-    if (stateAtStart.user === null) throw createUnauthenticatedError();
+    if (stateAtStart.user === null || stateAtStart.isSessionExpired) throw createUnauthenticatedError();
     try {
       const token = await tokenStorage.readToken(stateAtStart.user.id);
       if (token === null) throw createUnauthenticatedError();

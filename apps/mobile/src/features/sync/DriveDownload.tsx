@@ -13,7 +13,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { StateView } from '../../ui/StateView';
 import { openAccount, openSignIn } from '../account/accountNavigation';
 import { getActiveUserId } from '../account/accountSession';
-import { getRefusalText, getRetryAdvice } from '../account/describeRequestError';
+import { getErrorAdvice } from '../account/describeRequestError';
 import { useAccount } from '../account/useAccount';
 import { useIsOnline } from './useIsOnline';
 
@@ -34,7 +34,7 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
         icon={CloudAlert}
         iconColor="danger"
         title="Can't download this drive"
-        message={getRefusalText(download.error) ?? getRetryAdvice(download.error)}
+        message={getErrorAdvice(download.error)}
         action={action}
       />
     ) : (

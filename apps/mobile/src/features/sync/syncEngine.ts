@@ -82,8 +82,9 @@ export function createSyncEngine(dependencies: Dependencies): SyncEngine {
     store.setState({ isRunning: true });
     do {
       isRunRequested = false;
-      await syncAccount().then(handleErrors, (error: unknown) => handleErrors([error]));
+      const errors = await syncAccount().catch((error: unknown) => [error]);
       store.setState({ upload: null });
+      handleErrors(errors);
     } while (isRunRequested && !retryTimer.isWithinRetryAfter());
     runLoop = null;
     store.setState({ isRunning: false });

@@ -2,7 +2,7 @@ import { formatTimeAgo } from '@engine-telemetry/core/format/dates';
 import { formatCount } from '@engine-telemetry/core/format/numbers';
 
 import type { SyncCounts } from '../../database/sync/uploadQueries';
-import { getRefusalText, getRetryAdvice } from '../account/describeRequestError';
+import { getErrorAdvice } from '../account/describeRequestError';
 import type { SyncEngineState } from './syncEngine';
 
 export interface SyncStatus {
@@ -43,7 +43,7 @@ export function getSyncStatus(conditions: SyncConditions, nowEpochMs: number): S
     return {
       kind: 'error',
       title: "Can't sync right now",
-      detail: getRefusalText(error) ?? getRetryAdvice(error),
+      detail: getErrorAdvice(error),
     };
   }
   if (failedDriveCount > 0) {
