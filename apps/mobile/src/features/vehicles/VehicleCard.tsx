@@ -1,5 +1,4 @@
-import { formatDayInline } from '@engine-telemetry/core/format/dates';
-import { formatCount } from '@engine-telemetry/core/format/numbers';
+import { describeVehicleActivity } from '@engine-telemetry/core/sharing/sharingText';
 import { applyOpacity } from '@engine-telemetry/core/theme/tokens';
 import { formatVehicleDetails } from '@engine-telemetry/core/vehicles/vehicle';
 import { router } from 'expo-router';
@@ -16,11 +15,6 @@ import { Icon } from '../../ui/Icon';
 import { createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CarIllustration } from './CarIllustration';
-
-function describeDrives({ driveCount, lastDriveAt }: StoredVehicle, nowEpochMs: number): string {
-  if (lastDriveAt === null) return 'No drives yet';
-  return `${formatCount(driveCount, 'drive')} · latest ${formatDayInline(lastDriveAt, nowEpochMs)}`;
-}
 
 export function VehicleCard({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
   const { clock } = useServices();
@@ -45,7 +39,7 @@ export function VehicleCard({ vehicle }: { vehicle: StoredVehicle }): ReactNode 
         </View>
         <View style={[styles.row, styles.footer]}>
           <AppText variant="caption" color="textSecondary" style={styles.titles}>
-            {describeDrives(vehicle, clock.getEpochMs())}
+            {describeVehicleActivity(vehicle, clock.getEpochMs())}
           </AppText>
           {vehicle.interfaceName !== null && (
             <View style={styles.interface}>
