@@ -6,6 +6,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/runtime/AppProviders';
 import { startTestRuntime } from './startTestRuntime';
 
+// expo-router's testing library installs a Reanimated mock that lacks functions which the tile editor needs.
+jest.dontMock('react-native-reanimated');
+
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 
 /** Renders the real routes at `url`. `prepare({ services, runtime })` runs before the first render. */

@@ -1,6 +1,6 @@
 import { getFaultNames } from '@engine-telemetry/core/telemetry/faultFlags';
 
-import type { ConnectionState } from '../connection/connectionState';
+import type { ConnectionHint, ConnectionState } from '../connection/connectionState';
 
 export interface StatusMessage {
   title: string;
@@ -20,31 +20,36 @@ function createWarning(title: string, detail: string): StatusMessage {
   return { title, detail, isWarning: true };
 }
 
-/** Returns the most important condition to show in the title's position, or null when all is well. */
-export function getStatusMessage({
-  connection,
-  faultFlags,
-  isRecording,
-  secondsUntilRetry,
-}: DashboardStatus): StatusMessage | null {
+const HINT_MESSAGES: Record<ConnectionHint, StatusMessage> = {
+  noBytes: createWarning('No engine data', 'Is the ignition on?'),
+  invalidBytes: createWarning("Can't read the data", 'Tap for help'),
+};
+
+function getLostMessage({ connection, isRecording, secondsUntilRetry }: DashboardStatus): StatusMessage {
+  if (connection.hint === 'invalidBytes') return HINT_MESSAGES.invalidBytes;
+  const title = secondsUntilRetry === null ? 'Trying again' : `Trying again in ${secondsUntilRetry} s`;
+  if (isRecording) return createWarning(title, 'The drive keeps recording');
+  return createWarning(
+    title,
+    connection.hint === 'noBytes' ? HINT_MESSAGES.noBytes.detail : 'No alerts until data is back',
+  );
+}
+
+/** Returns the most important condition to show in the title's position, or null when there is none. */
+export function getStatusMessage(dashboardStatus: DashboardStatus): StatusMessage | null {
+  const { connection, faultFlags } = dashboardStatus;
   if (connection.permission === 'denied') return createWarning('Bluetooth not allowed', 'Tap to allow it');
   if (connection.adapterState === 'off') return createWarning('Bluetooth is off', 'Turn it on to reconnect');
-  if (connection.hint === 'noBytes')
-    return createWarning('No engine data', 'Is the ignition on? Tap for help');
-  if (connection.hint === 'invalidBytes')
-    return createWarning("Can't read the data", 'Check the ECU. Tap for help');
 
   switch (connection.status) {
     case 'idle':
       return createWarning('Not connected', 'Tap to connect');
     case 'scanning':
     case 'connecting':
+      if (connection.hint !== null) return HINT_MESSAGES[connection.hint];
       return { title: 'Finding your car', detail: 'Turn the ignition on', isWarning: false };
     case 'lost':
-      return createWarning(
-        secondsUntilRetry === null ? 'Trying again' : `Trying again in ${secondsUntilRetry} s`,
-        isRecording ? 'The drive keeps recording' : 'No alerts until data is back',
-      );
+      return getLostMessage(dashboardStatus);
     case 'live':
       return faultFlags
         ? createWarning('Check engine', getFaultNames(faultFlags).join(', ') || 'The ECU reports a fault')

@@ -49,10 +49,12 @@ export function getTileFrames(tileCount: number, gridSize: Size, arrangement: Ti
   }
 
   const columnCount = arrangement === 'stacked' ? 2 : 4;
-  const dialWeight = DIAL_ROW_WEIGHTS[arrangement];
+  // With a single row below them, a phone has room for one dial above the other.
+  const dialRowCount = arrangement === 'stacked' && barCount <= columnCount ? DIAL_COUNT : 1;
+  const dialWeight = DIAL_ROW_WEIGHTS[arrangement] * dialRowCount;
   const dialHeight = (area.height * dialWeight) / (dialWeight + Math.ceil(barCount / columnCount));
   return [
-    ...divideArea({ ...area, height: dialHeight }, DIAL_COUNT, DIAL_COUNT),
+    ...divideArea({ ...area, height: dialHeight }, DIAL_COUNT, DIAL_COUNT / dialRowCount),
     ...divideArea({ ...area, top: dialHeight, height: area.height - dialHeight }, barCount, columnCount),
   ];
 }

@@ -1,0 +1,45 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import { createExpoAlarmPlayer } from './expoAlarmPlayer';
+
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+
+function mockAudioPlayer() {
+  const player = {
+    loop: false,
+    playing: false,
+    play: () => (player.playing = true),
+    pause: () => (player.playing = false),
+  };
+  createAudioPlayer.mockReturnValue(player);
+  return player;
+}
+
+it('plays the tone in a loop', async () => {
+  const player = mockAudioPlayer();
+
+  await createExpoAlarmPlayer().startAlarm();
+
+  expect(player).toMatchObject({ loop: true, playing: true });
+});
+
+it('plays in silent mode and in the background, over other audio', async () => {
+  mockAudioPlayer();
+
+  await createExpoAlarmPlayer().startAlarm();
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  });
+});
+
+it('ends silent when it is stopped before the start has finished', async () => {
+  const player = mockAudioPlayer();
+  const alarmPlayer = createExpoAlarmPlayer();
+
+  await Promise.all([alarmPlayer.startAlarm(), alarmPlayer.stopAlarm()]);
+
+  expect(player.playing).toBe(false);
+});

@@ -1,0 +1,26 @@
+import { getTileFrames } from './tileLayout';
+
+const GRID_SIZE = { width: 392, height: 592 };
+const TILE_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
+
+describe.each(['stacked', 'stackedWide', 'sideBySide'])('the %s arrangement', (arrangement) => {
+  it.each(TILE_COUNTS)('fills the grid exactly with %d tiles and their gaps', (tileCount) => {
+    const frames = getTileFrames(tileCount, GRID_SIZE, arrangement);
+
+    expect(frames.reduce((area, { width, height }) => area + (width + 8) * (height + 8), 0)).toBeCloseTo(
+      400 * 600,
+    );
+    expect(Math.max(...frames.map(({ left, width }) => left + width))).toBeCloseTo(392);
+    expect(Math.max(...frames.map(({ top, height }) => top + height))).toBeCloseTo(592);
+  });
+});
+
+it.each([
+  ['stacked', [0, 200]],
+  ['stackedWide', [0, 100, 200, 300]],
+  ['sideBySide', [0, 100, 200, 300]],
+])('starts the columns of the %s arrangement at %j', (arrangement, expectedOffsets) => {
+  const offsets = getTileFrames(10, GRID_SIZE, arrangement).map(({ left }) => left);
+
+  expect(new Set(offsets)).toEqual(new Set(expectedOffsets));
+});
