@@ -3,12 +3,15 @@ import '@expo/metro-runtime';
 
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
+import { createExpoFileExporter } from '../src/adapters/expoFileExporter';
 import { openExpoSqlDatabase } from '../src/adapters/expoSqlDatabase';
 import { createNativeAppLifecycle } from '../src/adapters/nativeAppLifecycle';
 import { createNativeSystemUi } from '../src/adapters/nativeSystemUi';
 import { createSystemClock } from '../src/adapters/systemClock';
 import { startApp } from '../src/runtime/startApp';
+import { SimulatorControls } from './controls/SimulatorControls';
 import { createDevAccountServices } from './devAccountServices';
 import { DEV_OPTIONS } from './devOptions';
 import { downloadInBrowser } from './fakes/downloadInBrowser';
@@ -30,14 +33,19 @@ const services = {
   createUuid: randomUUID,
   openSqlDatabase: () => openExpoSqlDatabase(databaseFileName),
   reportError: console.error,
-  fileExporter: createFakeFileExporter(downloadInBrowser),
+  fileExporter: Platform.OS === 'web' ? createFakeFileExporter(downloadInBrowser) : createExpoFileExporter(),
   RouteMap: FakeRouteMap,
   systemUi: { ...createFakeSystemUi(), copyText: createNativeSystemUi().copyText },
 };
 
 function DevTools({ children }: { children: ReactNode }): ReactNode {
   useDevHandle(services);
-  return children;
+  return (
+    <>
+      {children}
+      {DEV_OPTIONS.hasControlsButton && <SimulatorControls services={services} />}
+    </>
+  );
 }
 
 services.ecuSimulator.startSimulation();
