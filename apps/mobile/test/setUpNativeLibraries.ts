@@ -13,3 +13,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// React Native defines `self` at start-up and its jest preset does not. echarts reads it to detect its environment.
+Object.assign(globalThis, { self: globalThis });
