@@ -6,7 +6,7 @@ import { LAPTOP_VIEWPORT, webTest as test } from '../support/webTest';
 
 test.use({ viewport: LAPTOP_VIEWPORT });
 
-const INITIAL_SEARCH = '?from=0&to=20&at=11';
+const INITIAL_SEARCH = '?from=0&to=20&at=11&channels=rpm,boost,oilTemp,speed';
 
 test.beforeEach(async ({ dashboard, owner }) => {
   const drive = await uploadKnownDrive(owner);
@@ -106,7 +106,7 @@ test('a selected range can be zoomed to', async ({ page, dashboard }) => {
 });
 
 test('the zoom and the channels survive a reload', async ({ page }) => {
-  for (const name of [/^AFR/, /^Oil temp/, /^Oil press/, /^Coolant/, /^Speed/, /^Throttle/]) {
+  for (const name of [/^Oil temp/, /^Speed/, /^Throttle/]) {
     await page.getByRole('button', { name }).click();
   }
   await page.getByRole('region', { name: 'Chart' }).getByRole('button', { name: 'Zoom in' }).dblclick();

@@ -5,7 +5,6 @@ import { Logo } from '../layout/Logo';
 import { ItemText } from '../ui/ItemText';
 import { PageTitle } from '../ui/PageTitle';
 import surfaces from '../ui/surfaces.module.css';
-import text from '../ui/text.module.css';
 import styles from './AuthLayout.module.css';
 
 const FEATURES = [
@@ -50,9 +49,6 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps): Reac
             <ItemText {...feature} />
           </div>
         ))}
-        <p className={text.caption}>
-          Not a certified instrument, and not affiliated with the maker of your ECU.
-        </p>
       </div>
     </div>
   );

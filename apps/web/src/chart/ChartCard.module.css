@@ -26,6 +26,15 @@
   touch-action: pan-y;
 }
 
+.window {
+  position: absolute;
+  min-width: 4px;
+  height: 100%;
+  border: 1px solid var(--color-accent);
+  border-radius: 5px;
+  background: color-mix(in srgb, var(--color-accent) 14%, transparent);
+}
+
 .toolbar {
   display: flex;
   align-items: center;

@@ -16,6 +16,23 @@ import { useEcharts } from './useEcharts';
 
 registerExtensions([DataZoomComponent]);
 
+const DATA_ZOOM_OPTIONS = {
+  inside: { moveOnMouseMove: 'shift', preventDefaultMouseMove: false },
+  slider: {
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    brushSelect: false,
+    showDetail: false,
+    showDataShadow: false,
+    borderColor: 'transparent',
+    fillerColor: 'transparent',
+    handleStyle: { opacity: 0 },
+    emphasis: { handleLabel: { show: false } },
+  },
+} satisfies Record<string, DataZoomComponentOption>;
+
 /** Percentages of the drive. An `inside` dataZoom reports them in `batch`. */
 interface DataZoomEvent {
   start: number;
@@ -28,10 +45,10 @@ interface DataZoomEvent {
  * because the lanes hold only the downsampled points of the viewport and would otherwise be drawn twice a step.
  */
 export default function DataZoom({
-  option,
+  type,
   width,
   height,
-}: Size & { option: DataZoomComponentOption }): ReactNode {
+}: Size & { type: keyof typeof DATA_ZOOM_OPTIONS }): ReactNode {
   const { detail, viewStore } = useOpenDrive();
   const { sampleCount } = detail.drive;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -41,19 +58,12 @@ export default function DataZoom({
     const instance = instanceRef.current;
     if (instance === null) return;
     const fullViewport = getFullViewport(sampleCount);
-    let shownViewport: TimeRange = viewStore.getState().viewport;
-
     instance.setOption({
       animation: false,
       grid: { left: 0, top: 0, right: 0, bottom: 0, outerBoundsMode: 'none' },
       xAxis: { type: 'value', show: false, min: 0, max: fullViewport.endMs },
       yAxis: { show: false },
-      dataZoom: {
-        ...option,
-        minValueSpan: MIN_VIEWPORT_SPAN_MS,
-        startValue: shownViewport.startMs,
-        endValue: shownViewport.endMs,
-      },
+      dataZoom: { ...DATA_ZOOM_OPTIONS[type], type, minValueSpan: MIN_VIEWPORT_SPAN_MS },
     });
     instance.off('datazoom');
     instance.on('datazoom', (untypedEvent) => {
@@ -61,20 +71,25 @@ export default function DataZoom({
       const { start, end } = event.batch?.[0] ?? event;
       const startMs = getTimeAtFraction(fullViewport, start / 100);
       const endMs = getTimeAtFraction(fullViewport, end / 100);
-      shownViewport = clampViewport({ startMs, endMs }, sampleCount);
-      viewStore.setState({ viewport: shownViewport });
+      viewStore.setState({ viewport: clampViewport({ startMs, endMs }, sampleCount) });
     });
+  }, [instanceRef, type, sampleCount, viewStore]);
 
-    return viewStore.subscribe(({ viewport }) => {
-      // Sending a slider its own range would rebuild it in the middle of a drag.
-      if (viewport === shownViewport) return;
-      shownViewport = viewport;
-      instance.dispatchAction(
-        { type: 'dataZoom', startValue: viewport.startMs, endValue: viewport.endMs },
-        { silent: true },
-      );
-    });
-  }, [instanceRef, option, sampleCount, viewStore]);
+  /** The dataZoom is invisible, so it needs the viewport only before a gesture and not at each zoom step. */
+  function sendViewport(): void {
+    const { startMs, endMs } = viewStore.getState().viewport;
+    instanceRef.current?.dispatchAction(
+      { type: 'dataZoom', startValue: startMs, endValue: endMs },
+      { silent: true, flush: true },
+    );
+  }
 
-  return <div ref={containerRef} className={styles.layer} />;
+  return (
+    <div
+      ref={containerRef}
+      className={styles.layer}
+      onPointerEnter={sendViewport}
+      onPointerDown={sendViewport}
+    />
+  );
 }

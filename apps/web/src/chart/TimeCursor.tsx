@@ -21,12 +21,6 @@ import { useChartWheel } from './useChartWheel';
 
 const MIN_TICK_SPACING = 76;
 
-const INSIDE_DATA_ZOOM = {
-  type: 'inside',
-  moveOnMouseMove: 'shift',
-  preventDefaultMouseMove: false,
-} as const;
-
 /** The interactive layer over a drive's lanes, with the cursor and the time axis. */
 export function TimeCursor({ chart: { lanes, viewport, width, height } }: { chart: LaneChart }): ReactNode {
   const { sampleCount } = useOpenDrive().detail.drive;
@@ -62,7 +56,7 @@ export function TimeCursor({ chart: { lanes, viewport, width, height } }: { char
         aria-valuetext={[cursor.label, ...readings.map(({ text }) => text)].join(', ')}
         {...pointerHandlers}
       >
-        <LazyDataZoom option={INSIDE_DATA_ZOOM} width={width} height={height} />
+        <LazyDataZoom type="inside" width={width} height={height} />
       </div>
       {isCursorVisible && <CursorLine x={cursor.fraction * width} dots={readings} />}
       <Axis

@@ -50,3 +50,18 @@
   composes: caption from '../ui/text.module.css';
   padding-block: 12px;
 }
+
+/* Beside the chart, only the list scrolls, so that the map and the values stay in view. */
+@media (width >= 960px) {
+  .section {
+    display: flex;
+    flex: 1 0 170px;
+    flex-direction: column;
+    min-height: 0;
+  }
+
+  .list {
+    overflow-y: auto;
+    scrollbar-width: thin;
+  }
+}

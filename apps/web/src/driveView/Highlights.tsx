@@ -73,7 +73,7 @@ export function Highlights(): ReactNode {
   );
 
   return (
-    <section aria-label="Highlights">
+    <section className={styles.section} aria-label="Highlights">
       <div className={styles.header}>
         <h2 className={text.label}>Highlights</h2>
         {highlights.some(isPull) && <ComparePullsButton />}

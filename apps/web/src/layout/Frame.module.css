@@ -1,3 +1,9 @@
+.frame {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
+}
+
 .topBar {
   display: flex;
   flex-wrap: wrap;
@@ -23,7 +29,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  height: calc(var(--top-bar-height) - 1px);
+  height: 56px;
   font: 700 1.125rem var(--family-text);
 }
 
@@ -55,8 +61,15 @@
   display: flex;
   flex-direction: column;
   gap: 16px;
-  min-height: calc(100dvh - var(--top-bar-height));
-  padding: 18px var(--page-padding) var(--page-padding);
+  flex: 1;
+  padding: 18px var(--page-padding) 0;
+}
+
+.footer {
+  padding: 6px var(--page-padding);
+  color: var(--color-textMuted);
+  font-size: 0.6875rem;
+  text-align: center;
 }
 
 @media (width < 720px) {
@@ -71,9 +84,5 @@
         box-shadow: 0 2px 0 var(--color-accent);
       }
     }
-  }
-
-  .content {
-    min-height: 80dvh;
   }
 }

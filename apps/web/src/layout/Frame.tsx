@@ -13,7 +13,7 @@ interface FrameProps {
 /** The top bar and the main landmark of every page. */
 export function Frame({ navigation, accountMenu, children }: FrameProps): ReactNode {
   return (
-    <>
+    <div className={styles.frame}>
       <header className={styles.topBar}>
         <a className={styles.skipLink} href="#content">
           Skip to content
@@ -35,6 +35,9 @@ export function Frame({ navigation, accountMenu, children }: FrameProps): ReactN
       <main id="content" className={styles.content}>
         {children}
       </main>
-    </>
+      <footer className={styles.footer}>
+        Not a certified instrument · Not affiliated with the ECU’s maker
+      </footer>
+    </div>
   );
 }

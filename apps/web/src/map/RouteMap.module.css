@@ -11,7 +11,7 @@
     filter: saturate(0.3);
   }
 
-  &[data-scheme='dark'] :global(.leaflet-tile-pane) {
+  [data-scheme='dark'] & :global(.leaflet-tile-pane) {
     filter: invert(1) hue-rotate(180deg) saturate(0.3) brightness(0.8);
   }
 

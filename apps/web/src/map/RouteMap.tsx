@@ -46,7 +46,7 @@ export default function RouteMap({ route }: { route: Route }): ReactNode {
       <div
         ref={containerRef}
         className={styles.map}
-        data-scheme={colorScheme}
+
         role="group"
         aria-label="Map of the route, coloured by speed"
       />

@@ -44,6 +44,8 @@ export function createLeafletMap({
   // Leaflet's attribution control takes HTML, so RouteMap renders the attribution as text.
   const map = leaflet.map(container, {
     attributionControl: false,
+    // On a phone, one finger scrolls the page and two move the map.
+    dragging: !leaflet.Browser.mobile,
     preferCanvas: true,
     zoomSnap: 0,
     maxZoom: MAX_ZOOM,

@@ -1,4 +1,5 @@
 import { MAX_COMPARED_PULL_COUNT } from '@engine-telemetry/core/chart/pullComparison';
+import { createInitialSlots, togglePull, type DrivePull } from '@engine-telemetry/core/chart/pullSlots';
 import { isPull } from '@engine-telemetry/core/drives/highlights/highlight';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -9,20 +10,21 @@ import { Dialog } from '../ui/Dialog';
 import { PullComparison } from './PullComparison';
 import { PullPicker } from './PullPicker';
 import styles from './pulls.module.css';
-import { createPullSlots } from './pullSlots';
-
-const INITIAL_PULL_COUNT = 2;
 
 export default function ComparePullsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { drive, overview } = useOpenDrive().detail;
   const [slots, setSlots] = useState(() =>
-    createPullSlots(
+    createInitialSlots(
       overview.highlights
         .filter(isPull)
-        .slice(0, INITIAL_PULL_COUNT)
+
         .map((pull) => ({ drive, pull })),
     ),
   );
+
+  function handleToggle(drivePull: DrivePull): void {
+    setSlots(togglePull(slots, drivePull) ?? slots);
+  }
 
   // A share link's page has no provider of its own, which keeps TanStack Query out of its first scripts.
   return (
@@ -34,8 +36,8 @@ export default function ComparePullsDialog({ onClose }: { onClose: () => void })
         onClose={onClose}
       >
         <div className={styles.columns}>
-          <PullComparison slots={slots} onChange={setSlots} />
-          <PullPicker slots={slots} onChange={setSlots} />
+          <PullComparison slots={slots} onToggle={handleToggle} />
+          <PullPicker slots={slots} onToggle={handleToggle} />
         </div>
       </Dialog>
     </QueryClientProvider>

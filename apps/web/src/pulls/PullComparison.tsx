@@ -1,4 +1,5 @@
 import { buildPullChart } from '@engine-telemetry/core/chart/pullComparison';
+import { getSharedRpm } from '@engine-telemetry/core/chart/pullSlots';
 import { clampValue } from '@engine-telemetry/core/format/numbers';
 import { ChartSpline } from 'lucide-react';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { StatusMessage } from '../ui/StatusMessage';
 import { useElementSize } from '../ui/useElementSize';
 import { PullLanes } from './PullLanes';
 import styles from './pulls.module.css';
-import type { PullSlotsProps } from './pullSlots';
+import type { PullSlotsProps } from './pullSlotsProps';
 import { PullTable } from './PullTable';
 import { usePullCurves } from './usePullCurves';
 
@@ -24,7 +25,7 @@ function ChartPlaceholder({ isLoading, hasPulls }: { isLoading: boolean; hasPull
   return <StatusMessage icon={ChartSpline} title="Nothing to compare yet" description={description} />;
 }
 
-export function PullComparison({ slots, onChange }: PullSlotsProps): ReactNode {
+export function PullComparison({ slots, onToggle }: PullSlotsProps): ReactNode {
   const { curvesBySlot, isLoading, failedQueries } = usePullCurves(slots);
   const lanesRef = useRef<HTMLDivElement>(null);
   const { width, height } = useElementSize(lanesRef);
@@ -36,7 +37,7 @@ export function PullComparison({ slots, onChange }: PullSlotsProps): ReactNode {
     [curvesBySlot, width, height, units],
   );
   const { min, max } = chart?.rpmRange ?? { min: 0, max: 0 };
-  const cursorRpm = clampValue(requestedRpm ?? (min + max) / 2, min, max);
+  const cursorRpm = clampValue(requestedRpm ?? getSharedRpm(slots), min, max);
 
   return (
     <div className={styles.comparison}>
@@ -52,7 +53,7 @@ export function PullComparison({ slots, onChange }: PullSlotsProps): ReactNode {
           <PullLanes chart={chart} cursorRpm={cursorRpm} onMoveCursor={setRequestedRpm} />
         )}
       </div>
-      <PullTable lanes={chart?.lanes ?? []} cursorRpm={cursorRpm} slots={slots} onChange={onChange} />
+      <PullTable lanes={chart?.lanes ?? []} cursorRpm={cursorRpm} slots={slots} onToggle={onToggle} />
     </div>
   );
 }

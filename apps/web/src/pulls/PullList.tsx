@@ -1,4 +1,5 @@
 import type { DriveDetail } from '@engine-telemetry/core/api/driveEndpoints';
+import { findSlotIndex } from '@engine-telemetry/core/chart/pullSlots';
 import { describeHighlight } from '@engine-telemetry/core/drives/highlights/describeHighlight';
 import { isPull } from '@engine-telemetry/core/drives/highlights/highlight';
 import { formatDuration } from '@engine-telemetry/core/format/durations';
@@ -8,13 +9,13 @@ import { useUnits } from '../preferences/usePreferences';
 import { ItemText } from '../ui/ItemText';
 import text from '../ui/text.module.css';
 import styles from './pulls.module.css';
-import { findSlotIndex, togglePull, type PullSlotsProps } from './pullSlots';
+import type { PullSlotsProps } from './pullSlotsProps';
 import { SlotBadge } from './SlotBadge';
 
 export function PullList({
   detail: { drive, overview },
   slots,
-  onChange,
+  onToggle,
 }: PullSlotsProps & { detail: DriveDetail }): ReactNode {
   const units = useUnits();
   const isFull = !slots.includes(null);
@@ -32,9 +33,9 @@ export function PullList({
               key={pull.startMs}
               type="button"
               className={styles.pull}
-              aria-pressed={slotIndex !== -1}
-              aria-disabled={isFull && slotIndex === -1}
-              onClick={() => onChange(togglePull(slots, { drive, pull }))}
+              aria-pressed={slotIndex !== null}
+              aria-disabled={isFull && slotIndex === null}
+              onClick={() => onToggle({ drive, pull })}
             >
               <SlotBadge slotIndex={slotIndex} />
               <ItemText

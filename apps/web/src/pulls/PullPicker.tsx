@@ -7,7 +7,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { DriveSelect } from './DriveSelect';
 import { PullList } from './PullList';
 import styles from './pulls.module.css';
-import type { PullSlotsProps } from './pullSlots';
+import type { PullSlotsProps } from './pullSlotsProps';
 
 function OtherDrivePulls({ driveId, ...slotsProps }: PullSlotsProps & { driveId: string }): ReactNode {
   const query = useDriveDetail(driveId);

@@ -1,4 +1,5 @@
 import { getCurveValue, type PullLane } from '@engine-telemetry/core/chart/pullComparison';
+import type { DrivePull } from '@engine-telemetry/core/chart/pullSlots';
 import { formatDayInline } from '@engine-telemetry/core/format/dates';
 import { formatDuration } from '@engine-telemetry/core/format/durations';
 import { CHANNELS } from '@engine-telemetry/core/telemetry/channels';
@@ -12,7 +13,7 @@ import { ItemText } from '../ui/ItemText';
 import surfaces from '../ui/surfaces.module.css';
 import { useNow } from '../ui/useNow';
 import styles from './pulls.module.css';
-import { togglePull, type DrivePull, type PullSlotsProps } from './pullSlots';
+import type { PullSlotsProps } from './pullSlotsProps';
 import { SlotBadge } from './SlotBadge';
 
 interface PullTableProps extends PullSlotsProps {
@@ -21,7 +22,7 @@ interface PullTableProps extends PullSlotsProps {
 }
 
 /** The legend of the comparison, with each pull's values at `cursorRpm`. */
-export function PullTable({ lanes, cursorRpm, slots, onChange }: PullTableProps): ReactNode {
+export function PullTable({ lanes, cursorRpm, slots, onToggle }: PullTableProps): ReactNode {
   const units = useUnits();
   const nowEpochMs = useNow();
   if (!slots.some(Boolean)) return null;
@@ -48,7 +49,7 @@ export function PullTable({ lanes, cursorRpm, slots, onChange }: PullTableProps)
             variant="plain"
             icon={X}
             aria-label={`Remove pull ${slotIndex + 1}`}
-            onClick={() => onChange(togglePull(slots, { drive, pull }))}
+            onClick={() => onToggle({ drive, pull })}
           />
         </td>
       </tr>

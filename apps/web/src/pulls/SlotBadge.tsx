@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../theme/useTheme';
 import styles from './pulls.module.css';
 
-/** The number and colour of a compared pull, or an empty circle for a `slotIndex` of -1. */
-export function SlotBadge({ slotIndex }: { slotIndex: number }): ReactNode {
+/** The number and colour of a compared pull, or an empty circle for a pull without a slot. */
+export function SlotBadge({ slotIndex }: { slotIndex: number | null }): ReactNode {
   const theme = useTheme();
-  if (slotIndex === -1) return <span className={styles.badge} />;
+  if (slotIndex === null) return <span className={styles.badge} />;
   return (
     <span className={styles.badge} style={{ background: getSlotColor(slotIndex, theme) }}>
       {slotIndex + 1}

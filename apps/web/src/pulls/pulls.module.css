@@ -20,10 +20,14 @@
   .picker {
     contain: size;
   }
+}
 
-  .pulls {
-    overflow-y: auto;
-    scrollbar-width: thin;
+.pulls {
+  overflow-y: auto;
+  scrollbar-width: thin;
+
+  @media (width < 960px) {
+    max-height: 250px;
   }
 }
 
@@ -54,6 +58,7 @@
 
   thead th + th {
     width: clamp(52px, 8vw, 110px);
+    letter-spacing: 0;
   }
 
   thead td {

@@ -1,9 +1,9 @@
+import type { DrivePull, PullSlots } from '@engine-telemetry/core/chart/pullSlots';
 import { readPullCurves, type PullCurves } from '@engine-telemetry/core/drives/highlights/pullCurve';
 import { skipToken, useQueries, type UseQueryResult } from '@tanstack/react-query';
 
 import { createDriveChunkReader } from '../api/queries';
 import { useOpenDrive } from '../driveView/openDrive';
-import type { DrivePull, PullSlots } from './pullSlots';
 
 interface PullCurvesResult {
   /** Null for a free slot, and while a slot's curves load. */

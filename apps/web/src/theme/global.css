@@ -15,7 +15,11 @@
   --font-caption: 400 0.8125rem / 1.3 var(--family-text);
   --font-label: 600 0.75rem / 1.25 var(--family-text);
   --page-padding: 24px;
-  --top-bar-height: 57px;
+  color-scheme: dark;
+}
+
+:root[data-scheme='light'] {
+  color-scheme: light;
 }
 
 @media (width < 720px) {

@@ -1,7 +1,7 @@
 .panel {
   grid-template-columns: minmax(0, 1fr);
   gap: 14px;
-  width: 320px;
+  width: min(320px, 100vw - 64px);
   padding: var(--layout-cardPadding);
   border: 1px solid var(--color-border);
   border-radius: var(--layout-cardRadius);

@@ -1,0 +1,3 @@
+import { declareWebStateTests } from '../support/webStates';
+
+declareWebStateTests(({ name, captureScreen }) => captureScreen(name));
