@@ -39,6 +39,21 @@ it('counts only the drives that are not deleted', async () => {
   expect(await repository.getVehicle(VEHICLE.id)).toMatchObject({ driveCount: 1, lastDriveAt: 10_000 });
 });
 
+it('totals the drives whose summary is readable', async () => {
+  const { repository, services, storeDrive } = await startWithVehicle();
+  const summaries = [
+    '{"distanceKm":10.5,"maxSpeed":180,"maxBoost":null}',
+    '{"distanceKm":4,"maxSpeed":95,"maxBoost":1.2}',
+    '{"distanceKm":',
+  ];
+  for (const summary of summaries) {
+    const driveId = await storeDrive(10_000);
+    await services.sqlDatabase.runStatement('UPDATE drives SET summary = ? WHERE id = ?', [summary, driveId]);
+  }
+
+  expect(await repository.getTotals(VEHICLE.id)).toEqual({ distanceKm: 14.5, maxSpeed: 180, maxBoost: 1.2 });
+});
+
 it('increases updatedAt when the clock has been set back', async () => {
   const { repository } = await startWithVehicle();
 

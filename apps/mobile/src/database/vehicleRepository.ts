@@ -1,3 +1,4 @@
+import type { DriveSummary } from '@engine-telemetry/core/drives/driveSummary';
 import type { Vehicle } from '@engine-telemetry/core/vehicles/vehicle';
 import type { VehicleDetails } from '@engine-telemetry/core/vehicles/vehicleForm';
 
@@ -14,6 +15,8 @@ export interface StoredVehicle extends Vehicle {
   interfaceName: string | null;
 }
 
+type VehicleTotals = Pick<DriveSummary, 'distanceKm' | 'maxSpeed' | 'maxBoost'>;
+
 type NewVehicle = VehicleDetails & Pick<StoredVehicle, 'id' | 'ownerId' | 'createdAt'>;
 
 /** An edit always increases `updated_at`, so that a slow clock cannot make it lose against the server's row. */
@@ -21,6 +24,8 @@ export interface VehicleRepository {
   /** Ordered by name. */
   listVehicles: () => Promise<StoredVehicle[]>;
   getVehicle: (vehicleId: string) => Promise<StoredVehicle | null>;
+  /** The sum or maximum over the vehicle's drives. A drive with a damaged summary is left out. */
+  getTotals: (vehicleId: string) => Promise<VehicleTotals>;
   /** Also assigns the interface `interfaceId`, when given, to the new vehicle. */
   createVehicle: (vehicle: NewVehicle, interfaceId?: string) => Promise<void>;
   updateVehicle: (vehicleId: string, details: VehicleDetails, editedAt: number) => Promise<void>;
@@ -53,6 +58,16 @@ export function createVehicleRepository(database: Database): VehicleRepository {
     async getVehicle(vehicleId) {
       const [vehicle] = await selectVehicles('AND id = ?', [vehicleId]);
       return vehicle ?? null;
+    },
+
+    async getTotals(vehicleId) {
+      const [totals] = await database.selectRows<VehicleTotals>(
+        `SELECT sum(summary ->> 'distanceKm') AS distanceKm, max(summary ->> 'maxSpeed') AS maxSpeed,
+           max(summary ->> 'maxBoost') AS maxBoost
+         FROM drives WHERE vehicle_id = ? AND deleted = 0 AND json_valid(summary)`,
+        [vehicleId],
+      );
+      return totals ?? { distanceKm: null, maxSpeed: null, maxBoost: null };
     },
 
     createVehicle: ({ id, ownerId, name, make, model, year, createdAt }, interfaceId) =>

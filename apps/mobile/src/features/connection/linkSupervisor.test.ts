@@ -60,6 +60,15 @@ describe('a link without valid frames', () => {
     expect([...observedStates]).toEqual(['connecting noBytes']);
   });
 
+  it('drops the hint when the restart finds the interface gone', async () => {
+    const { adapter, clock, getState } = await startLiveConnection();
+    jest.spyOn(adapter, 'connectPeripheral').mockReturnValue(new Promise(() => {}));
+
+    await clock.advanceTime(9_000);
+
+    expect(getState()).toMatchObject({ status: 'lost', hint: null });
+  });
+
   it('restarts 1, 2, 4, 8 and 8 s after each 3 s of silence', async () => {
     const fixture = await startLiveConnection();
     const attemptTimesMs = recordAttemptTimes(fixture);
@@ -184,6 +193,35 @@ describe('reconnecting', () => {
     await setInRange(true);
 
     expect(adapter.isSubscribed(SERIAL_LOGGER.id)).toBe(true);
+  });
+
+  it('needs no timer in the background when a long-pending attempt is rejected', async () => {
+    const { adapter, clock, services, setInRange } = await startLiveConnection();
+    services.appLifecycle.setInForeground(false);
+    clock.setTimersFrozen(true);
+    jest
+      .spyOn(adapter, 'connectPeripheral')
+      .mockReturnValueOnce(
+        new Promise((_resolve, reject) => clock.hardwareClock.startTimeout(reject, 30_000)),
+      );
+    await setInRange(false);
+
+    await clock.advanceTime(30_000);
+    await setInRange(true);
+
+    expect(adapter.isSubscribed(SERIAL_LOGGER.id)).toBe(true);
+  });
+
+  it('backs off in the background when attempts are rejected at once', async () => {
+    const fixture = await startLiveConnection();
+    const attemptTimesMs = recordAttemptTimes(fixture);
+    fixture.services.appLifecycle.setInForeground(false);
+    fixture.adapter.setAttemptsRejected(true);
+
+    await fixture.setInRange(false);
+    await fixture.clock.advanceTime(3_000);
+
+    expect(attemptTimesMs).toEqual([0, 1_000, 3_000]);
   });
 
   it('has no duplicate subscription after 50 reconnects', async () => {

@@ -58,7 +58,8 @@ export function openPeripheralLink(
     if (hasEnded) return;
     // When a link drops during setup, the running request rejects before the disconnect event arrives.
     if (isConnected && getBluetoothErrorCode(error) === 'disconnected') return handleDisconnect(error);
-    closeLink();
+    if (isConnected) closeLink();
+    else removeListeners();
     listener.onRejected(error);
   }
 

@@ -25,5 +25,6 @@ export function useDiagnosticsState(): DiagnosticsState {
     }, [clock, diagnostics]),
   );
 
-  return { ...connectionState, ...snapshot, rssiDbm };
+  const framesPerSecond = connectionState.status === 'live' ? snapshot.framesPerSecond : 0;
+  return { ...connectionState, ...snapshot, framesPerSecond, rssiDbm };
 }

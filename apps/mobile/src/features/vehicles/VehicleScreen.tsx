@@ -21,6 +21,7 @@ import { usePreference } from '../preferences/usePreference';
 import { CarIllustration } from './CarIllustration';
 import { DeleteVehicleRow } from './DeleteVehicleRow';
 import { RouteVehicleLoader } from './RouteVehicleLoader';
+import { VehicleTotalsRow } from './VehicleTotalsRow';
 
 function VehicleOverview({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
   const isSignedIn = usePreference('account') !== null;
@@ -36,6 +37,7 @@ function VehicleOverview({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
           </AppText>
         )}
       </Card>
+      {vehicle.driveCount > 0 && <VehicleTotalsRow vehicleId={vehicle.id} />}
       <RowGroup>
         <ListRow
           icon={ChartLine}

@@ -7,6 +7,10 @@ import { storeVehicle } from '../../../test/storeVehicle';
 
 const ACCOUNT = { id: '0b9f6a52-3c1d-4e87-b0a4-6d2e91c7f358', email: 'owner@example.com' };
 
+async function storeVehicleWithDrive(app) {
+  await storeGeneratedDrive(app, { vehicleId: await storeVehicle(app) });
+}
+
 async function renderVehicles(options) {
   const app = await renderApp({ url: '/vehicles', ...options });
   return {
@@ -93,6 +97,15 @@ it('shows an edit in the list', async () => {
   expect(await screen.findByRole('button', { name: /2002 Nissan Silvia/ })).toBeOnTheScreen();
 });
 
+it('opens History filtered to the vehicle', async () => {
+  const { pressButton } = await renderVehicles({ prepare: storeVehicleWithDrive });
+  await pressButton(/Silvia S15/);
+
+  await pressButton(/^Drives/);
+
+  expect(await screen.findByRole('radio', { name: 'Silvia S15' })).toBeChecked();
+});
+
 describe('deleting', () => {
   async function renderConfirmation(prepare, preferences) {
     const app = await renderVehicles({ prepare, preferences });
@@ -110,7 +123,7 @@ describe('deleting', () => {
   });
 
   it('says that the drives are kept', async () => {
-    await renderConfirmation(async (app) => storeGeneratedDrive(app, { vehicleId: await storeVehicle(app) }));
+    await renderConfirmation(storeVehicleWithDrive);
 
     expect(screen.getByText("Its 1 drive will stay in History. This can't be undone.")).toBeOnTheScreen();
   });
