@@ -23,8 +23,10 @@ export interface CompanionSnapshot {
   title: string;
   /** Every value is `absent` unless `status` is `live`. */
   values: CompanionValues;
-  /** User-facing: the alerts that are firing, such as "Oil too hot". */
+  /** User-facing: the newest active alert with the count of the others, such as "Oil too hot +1". */
   alertText: string | null;
+  /** Like `alertText`, for the alerts whose channels are not in `values`, such as "Low voltage". */
+  otherAlertText: string | null;
   /** The ids of the alert signals of the last few seconds. Each id stands for one haptic. */
   recentSignalIds: string[];
   recordingStartedAt: number | null;

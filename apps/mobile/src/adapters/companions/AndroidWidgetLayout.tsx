@@ -14,8 +14,8 @@ import { createLogoSvg } from '../../ui/logoSvg';
 const PADDING_DP = 14;
 const MIN_FOUR_VALUE_WIDTH_DP = 250;
 const MAX_VALUE_FONT_SIZE = 31;
-/** The width in font sizes of the longest value with its unit: "−0.65 bar" among four, "248 °F" among two. */
-const VALUE_WIDTH_EM = { wide: 2.9, narrow: 2.1 };
+/** The average width, in font sizes, that the longest values need with their units and a gap. */
+const VALUE_WIDTH_EM = 2.3;
 
 interface LabelProps {
   text: string;
@@ -39,17 +39,9 @@ function Label({ text, fontFamily, fontSize, color, maxLines = 1, style }: Label
   );
 }
 
-function ValueColumn({
-  value,
-  width,
-  fontSize,
-}: {
-  value: StyledValue;
-  width: number;
-  fontSize: number;
-}): ReactElement {
+function ValueColumn({ value, fontSize }: { value: StyledValue; fontSize: number }): ReactElement {
   return (
-    <FlexWidget style={{ width }}>
+    <FlexWidget>
       <Label
         text={value.label}
         fontFamily="Barlow_600SemiBold"
@@ -86,8 +78,8 @@ export function AndroidWidgetLayout({
 }): ReactElement {
   const isWide = widthDp >= MIN_FOUR_VALUE_WIDTH_DP;
   const columnCount = isWide ? 4 : 2;
-  const columnWidth = Math.floor((widthDp - 2 * PADDING_DP) / columnCount);
-  const fontSize = Math.min(MAX_VALUE_FONT_SIZE, columnWidth / VALUE_WIDTH_EM[isWide ? 'wide' : 'narrow']);
+  const columnWidthDp = (widthDp - 2 * PADDING_DP) / columnCount;
+  const fontSize = Math.min(MAX_VALUE_FONT_SIZE, columnWidthDp / VALUE_WIDTH_EM);
   const values = content.values.slice(0, columnCount);
   const valueTexts = values.length > 0 ? values.map((value) => value.accessibilityText) : [content.emptyText];
 
@@ -114,24 +106,24 @@ export function AndroidWidgetLayout({
           color={content.textColor}
         />
       </FlexWidget>
-      <FlexWidget style={{ flexDirection: 'row' }}>
+      <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', justifyContent: 'space-between' }}>
         {values.length === 0 && (
           <Label
             text={content.emptyText}
             fontFamily="Barlow_600SemiBold"
-            fontSize={17}
+            fontSize={fontSize * 0.6}
             color={content.textColor}
             maxLines={2}
           />
         )}
         {values.map((value) => (
-          <ValueColumn key={value.label} value={value} width={columnWidth} fontSize={fontSize} />
+          <ValueColumn key={value.label} value={value} fontSize={fontSize} />
         ))}
       </FlexWidget>
       <Label
         text={content.footer}
         fontFamily="Barlow_400Regular"
-        fontSize={12}
+        fontSize={isWide ? 12 : 11}
         color={content.footerColor}
         maxLines={2}
       />

@@ -44,19 +44,19 @@ export function IosWidgetLayout(
       modifiers={[
         lineLimit(1),
         dynamicTypeSize({ max: 'xLarge' }),
-        padding({ all: 16 }),
+        padding({ all: isSmall ? 14 : 16 }),
         frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
         background(contentBackgroundColor),
         containerBackground(content.backgroundColor, 'widget'),
         widgetURL(content.url),
       ]}
     >
-      <HStack spacing={7}>
+      <HStack spacing={7} modifiers={[minimumScaleFactor(0.9)]}>
         <Image assetName="Logo" modifiers={[accessibilityHidden(true)]} />
         {renderText(content.title, 'Barlow-SemiBold', isSmall ? 13 : 15, content.textColor)}
       </HStack>
       <Spacer minLength={0} />
-      <HStack alignment="top" spacing={6} modifiers={[minimumScaleFactor(0.6)]}>
+      <HStack alignment="top" spacing={8} modifiers={[minimumScaleFactor(0.6)]}>
         {content.values.length === 0 &&
           renderText(content.emptyText, 'Barlow-SemiBold', 18, content.textColor)}
         {content.values.slice(0, isSmall ? 2 : 4).map((value) => (
@@ -73,8 +73,12 @@ export function IosWidgetLayout(
             <HStack modifiers={[kerning(0.7)]}>
               {renderText(value.label, 'Barlow-SemiBold', 11, value.labelColor)}
             </HStack>
-            <HStack alignment="firstTextBaseline" spacing={3}>
-              {renderText(value.text, 'BarlowSemiCondensed-SemiBold', 31, value.textColor)}
+            <HStack
+              alignment="firstTextBaseline"
+              spacing={3}
+              modifiers={[frame({ height: 35, alignment: 'bottom' })]}
+            >
+              {renderText(value.text, 'BarlowSemiCondensed-SemiBold', 29, value.textColor)}
               {renderText(value.unit, 'Barlow-Regular', 12, value.labelColor)}
             </HStack>
           </VStack>

@@ -70,7 +70,11 @@ export function LiveActivityLayout(
             <Image systemName={warningSymbol} size={labelSize - 2} color={value.labelColor} />
           )}
         </HStack>
-        <HStack alignment="firstTextBaseline" spacing={size / 10}>
+        <HStack
+          alignment="firstTextBaseline"
+          spacing={size / 10}
+          modifiers={[frame({ height: size * 1.2, alignment: 'bottom' })]}
+        >
           {renderText(value.text, numberFont, size, value.textColor)}
           {renderText(value.unit, 'Barlow-Regular', labelSize + 1, value.labelColor)}
         </HStack>
@@ -146,7 +150,7 @@ export function LiveActivityLayout(
           <Spacer minLength={4} />
           {renderStatus()}
         </HStack>
-        {renderValueRow(variant.values, 33, 11)}
+        {renderValueRow(variant.values, 31, 11)}
       </VStack>
     );
   }
@@ -176,22 +180,20 @@ export function LiveActivityLayout(
     bannerSmall: (
       <VStack
         alignment="leading"
-        spacing={variant.hasMessage ? 4 : 0}
+        spacing={variant.messageValues ? 3 : 0}
         modifiers={[
           padding({ horizontal: 7, vertical: 2 }),
           activityBackgroundTint(content.backgroundColor),
           textSizeLimit,
         ]}
       >
-        {variant.hasMessage ? smallHeader : renderValueRow(variant.values.slice(0, 2), 21, 8.5)}
-        {variant.hasMessage
-          ? renderValueRow(variant.values, 15, 7)
-          : renderValueRow(variant.values.slice(2), 21, 8.5)}
+        {variant.messageValues ? smallHeader : renderValueRow(variant.values.slice(0, 2), 21, 8.5)}
+        {renderValueRow(variant.messageValues ?? variant.values.slice(2), 21, 8.5)}
       </VStack>
     ),
     compactLeading: renderBadge(variant.leadingBadge),
     compactTrailing: renderBadge(variant.trailingBadge),
-    minimal: renderBadge(variant.minimalBadge),
+    minimal: renderBadge(variant.minimalBadge ?? variant.leadingBadge),
     expandedBottom: renderPanel(0, 0),
   };
 }

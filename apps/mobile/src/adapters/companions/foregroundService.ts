@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import escapeHtml from 'escape-html';
-import notifee, {
+import notifyKit, {
   AndroidCategory,
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -70,14 +70,14 @@ export function createForegroundService(): {
   let finishTask: (() => void) | null = null;
 
   async function startService(): Promise<void> {
-    await notifee.createChannel(CHANNEL);
+    await notifyKit.createChannel(CHANNEL);
     // JavaScript timers run in the background for as long as this headless task is pending.
     const task = new Promise<void>((resolve) => {
       finishTask = resolve;
     });
-    notifee.registerForegroundService(() => task);
+    notifyKit.registerForegroundService(() => task);
     try {
-      await notifee.displayNotification(createNotification(content, SERVICE_OPTIONS));
+      await notifyKit.displayNotification(createNotification(content, SERVICE_OPTIONS));
     } catch (error) {
       finishTask = null;
       throw error;
@@ -85,17 +85,17 @@ export function createForegroundService(): {
   }
 
   async function stopService(): Promise<void> {
-    await notifee.stopForegroundService();
+    await notifyKit.stopForegroundService();
     finishTask?.();
     finishTask = null;
   }
 
   async function updateNotification(): Promise<void> {
     if (finishTask === null) return;
-    const { authorizationStatus } = await notifee.getNotificationSettings();
+    const { authorizationStatus } = await notifyKit.getNotificationSettings();
     if (authorizationStatus !== AuthorizationStatus.AUTHORIZED) return;
     // Without SERVICE_OPTIONS this replaces the notification by id and is no service start, which Android could refuse.
-    await notifee.displayNotification(createNotification(content));
+    await notifyKit.displayNotification(createNotification(content));
   }
 
   return {

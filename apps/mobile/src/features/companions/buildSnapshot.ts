@@ -37,6 +37,7 @@ interface SnapshotInput extends Pick<
   vehicleName: string | null;
   units: UnitPreferences;
   gauges: Record<CompanionChannelKey, GaugeReading>;
+  /** Newest first. */
   alertChannelKeys: AlertChannelKey[];
   lastConnection: (LastConnection & { isOngoing: boolean }) | null;
 }
@@ -64,6 +65,12 @@ function formatValues(
   return Object.fromEntries(entries) as CompanionValues;
 }
 
+function formatAlerts([newestKey, ...olderKeys]: AlertChannelKey[]): string | null {
+  if (newestKey === undefined) return null;
+  const { headline } = ALERT_RULES[newestKey];
+  return olderKeys.length === 0 ? headline : `${headline} +${olderKeys.length}`;
+}
+
 function getStatus(input: SnapshotInput): CompanionSnapshot['status'] {
   if (input.isLive) return 'live';
   const silenceDurationMs = input.capturedAt - (input.lastConnection?.readAt ?? -Infinity);
@@ -72,13 +79,15 @@ function getStatus(input: SnapshotInput): CompanionSnapshot['status'] {
 
 export function buildSnapshot(input: SnapshotInput): CompanionSnapshot {
   const { isLive, gauges, units, lastConnection } = input;
-  const alertHeadlines = input.alertChannelKeys.map((key) => ALERT_RULES[key].headline);
+  const values = formatValues((key) => (isLive ? gauges[key] : EMPTY_GAUGE), units);
+  const alertChannelKeys = isLive ? input.alertChannelKeys : [];
   return {
     capturedAt: input.capturedAt,
     status: getStatus(input),
     title: input.vehicleName ?? DEFAULT_TITLE,
-    values: formatValues((key) => (isLive ? gauges[key] : EMPTY_GAUGE), units),
-    alertText: isLive && alertHeadlines.length > 0 ? alertHeadlines.join(' · ') : null,
+    values,
+    alertText: formatAlerts(alertChannelKeys),
+    otherAlertText: formatAlerts(alertChannelKeys.filter((key) => !(key in values))),
     recentSignalIds: input.recentSignalIds,
     recordingStartedAt: input.recordingStartedAt,
     lastConnection: lastConnection && {

@@ -18,19 +18,21 @@ export interface IslandBadge {
 export interface LiveActivityVariant {
   title: string;
   isAlert: boolean;
-  /** True when the header says something that the small layout must make room for. */
-  hasMessage: boolean;
   headerColor: string;
   statusText: string;
   statusColor: string;
   /** When set, a running timer replaces `statusText`. */
   recordingStartedAt?: number;
   values: StyledValue[];
+  /** When set, the small layout shows the alert or the status above these values, instead of `values`. */
+  messageValues?: StyledValue[];
   leadingBadge: IslandBadge;
   trailingBadge: IslandBadge;
-  minimalBadge: IslandBadge;
+  /** Defaults to `leadingBadge`. */
+  minimalBadge?: IslandBadge;
 }
 
+/** ActivityKit drops an update whose content exceeds 4 KB. */
 export interface LiveActivityContent {
   backgroundColor: string;
   textColor: string;
@@ -49,7 +51,6 @@ function createLiveVariant({ title, values, recordingStartedAt }: CompanionSnaps
   return {
     title,
     isAlert: false,
-    hasMessage: false,
     headerColor: COLORS.transparent,
     statusText: 'Live',
     statusColor: COLORS.success,
@@ -62,18 +63,20 @@ function createLiveVariant({ title, values, recordingStartedAt }: CompanionSnaps
 }
 
 function createAlertVariant(snapshot: CompanionSnapshot, alertText: string): LiveActivityVariant {
-  const alertValue = Object.values(snapshot.values).find(({ state }) => state === 'alert');
+  const values = Object.values(snapshot.values);
+  const alertValues = values.filter(({ state }) => state === 'alert');
+  const otherValues = values.filter(({ state }) => state !== 'alert');
+  const [alertValue] = alertValues;
   const badge = { color: COLORS.danger, accessibilityText: alertText };
   const iconBadge: IslandBadge = { ...badge, symbolName: 'exclamationmark.triangle.fill' };
   return {
     ...createLiveVariant(snapshot),
     title: alertText,
     isAlert: true,
-    hasMessage: true,
+    messageValues: [...alertValues, ...otherValues].slice(0, 2).map(styleValue),
     headerColor: COLORS.dangerFill,
     leadingBadge: iconBadge,
     trailingBadge: { ...badge, text: alertValue ? `${alertValue.text} ${alertValue.unit}` : 'Alert' },
-    minimalBadge: iconBadge,
   };
 }
 
@@ -87,16 +90,15 @@ function createEmptyVariant(
   return {
     title,
     isAlert: false,
-    hasMessage: true,
     headerColor: COLORS.transparent,
     statusText,
     statusColor,
     values: selectKeyValues(values).map((value) =>
       styleValue({ ...value, text: NO_VALUE_TEXT, state: 'absent' }),
     ),
+    messageValues: [],
     leadingBadge: iconBadge,
     trailingBadge: { ...badge, text: 'No data' },
-    minimalBadge: iconBadge,
   };
 }
 

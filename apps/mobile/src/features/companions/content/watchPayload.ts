@@ -11,15 +11,14 @@ interface WatchPayload {
 
 export function buildWatchPayload({
   status,
-  alertText,
+  otherAlertText,
   recentSignalIds,
   values,
 }: CompanionSnapshot): WatchPayload {
-  const hasAlertTile = Object.values(values).some(({ state }) => state === 'alert');
   return {
     isLive: status === 'live',
-    // A red tile already names its alert. The text is for an alert without a tile, such as low voltage.
-    alertText: hasAlertTile ? null : alertText,
+    // A red tile already names its own alert.
+    alertText: otherAlertText,
     signalIds: recentSignalIds,
     primaryTile: values.oilTemp,
     tileRows: [

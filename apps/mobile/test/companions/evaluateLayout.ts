@@ -1,0 +1,37 @@
+import vm from 'node:vm';
+
+import * as modifiers from '@expo/ui/swift-ui/modifiers';
+
+/** The @expo/ui views that the layouts use, all of which expo-widgets can draw. */
+const VIEW_NAMES = ['Circle', 'HStack', 'Image', 'Spacer', 'Text', 'VStack'];
+
+function createNode(type, props) {
+  return { type, props };
+}
+
+export const EXTENSION_GLOBALS = {
+  ...Object.fromEntries(VIEW_NAMES.map((name) => [name, name])),
+  ...modifiers,
+  _jsx: createNode,
+  _jsxs: createNode,
+};
+
+/** Runs the compiled `layoutSource` as the widget extension does: in its own context, on serialized `content`. */
+export function evaluateLayout(layoutSource, content, environment = {}) {
+  const layout = vm.runInNewContext(`(${layoutSource})`, { ...EXTENSION_GLOBALS });
+  return layout(JSON.parse(JSON.stringify(content)), environment);
+}
+
+export function listNodes(node) {
+  const children = [node.props.children].flat(Infinity).filter((child) => child?.type);
+  return [node, ...children.flatMap(listNodes)];
+}
+
+export function getText(node) {
+  const textNodes = listNodes(node).filter(({ type, props }) => type === 'Text' && props.children);
+  return textNodes.map(({ props }) => props.children).join(' ');
+}
+
+export function listModifiers(node) {
+  return listNodes(node).flatMap(({ props }) => props.modifiers ?? []);
+}
