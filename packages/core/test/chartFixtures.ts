@@ -4,14 +4,8 @@ import type { ChunkStatus, SampleLoadState } from '../src/chart/sampleLoadState'
 import { getFullViewport } from '../src/chart/viewport';
 import type { DriveSamples } from '../src/drives/driveSamples';
 import { getChunkCount } from '../src/drives/sampleTiming';
-import { CHANNEL_KEYS, type ChannelKey } from '../src/telemetry/channels';
+import { CHANNEL_KEYS } from '../src/telemetry/channels';
 import { METRIC_UNITS } from '../src/telemetry/units';
-
-/** All `columns` have the same length. NaN is a gap. */
-export function toDriveSamples(columns: Partial<Record<ChannelKey, ArrayLike<number>>>): DriveSamples {
-  const entries = Object.entries(columns).map(([key, values]) => [key, Float64Array.from(values)] as const);
-  return { sampleCount: entries[0]?.[1].length ?? 0, columns: Object.fromEntries(entries) };
-}
 
 export function buildMinMaxOverview(samples: DriveSamples): MinMaxOverview {
   const entries = CHANNEL_KEYS.map((key) => [key, buildChannelOverview(samples, key)] as const);

@@ -1,9 +1,11 @@
-import { buildMinMaxOverview, toDriveSamples } from '../../test/chartFixtures';
+import { buildMinMaxOverview } from '../../test/chartFixtures';
+import { toDriveSamples } from '../../test/sampleColumns';
 import type { AlertEvent } from '../alerts/alertEvent';
-import { getDefaultLaneKeys, getRecordedChannels, toggleLaneKey } from './chartChannels';
+import type { Highlight } from '../drives/highlights/highlight';
+import { addHighlightLane, getDefaultLaneKeys, getRecordedChannels, toggleLaneKey } from './chartChannels';
 
 const OVERVIEW = buildMinMaxOverview(
-  toDriveSamples({ battery: [13.9], gear: [3], oilTemp: [NaN], boost: [1], rpm: [900] }),
+  toDriveSamples({ battery: [13.9], gear: [3], oilTemp: [null], boost: [1], rpm: [900] }),
 );
 
 describe('getRecordedChannels', () => {
@@ -41,5 +43,18 @@ describe('toggleLaneKey', () => {
 
   it('removes a channel that has a lane', () => {
     expect(toggleLaneKey(['rpm', 'battery'], 'rpm')).toEqual(['battery']);
+  });
+});
+
+describe('addHighlightLane', () => {
+  it('adds the lane of an alert', () => {
+    expect(addHighlightLane(OVERVIEW, ['rpm'], { kind: 'alert', channel: 'battery' } as Highlight)).toEqual([
+      'rpm',
+      'battery',
+    ]);
+  });
+
+  it('adds no lane for a channel that was not recorded', () => {
+    expect(addHighlightLane(OVERVIEW, ['rpm'], { kind: 'fault', bitIndex: 7 } as Highlight)).toEqual(['rpm']);
   });
 });

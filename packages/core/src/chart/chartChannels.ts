@@ -1,5 +1,7 @@
 import type { AlertEvent } from '../alerts/alertEvent';
+import type { Highlight } from '../drives/highlights/highlight';
 import { EXTRA_CHANNEL_KEYS, type ChannelKey } from '../telemetry/channels';
+import { FAULT_NAMES } from '../telemetry/faultFlags';
 import type { MinMaxOverview } from './minMaxOverview';
 
 /** The main channels in the order of the values panel and the lanes. */
@@ -17,6 +19,17 @@ const MAIN_CHANNEL_ORDER: readonly ChannelKey[] = [
 ];
 
 const CHANNEL_ORDER = [...MAIN_CHANNEL_ORDER, ...EXTRA_CHANNEL_KEYS];
+
+/** The channels that say most about an engine, which get a lane first. */
+const PREFERRED_LANE_KEYS: readonly ChannelKey[] = [
+  'rpm',
+  'boost',
+  'afr',
+  'oilTemp',
+  'oilPress',
+  'coolantTemp',
+  'tps',
+];
 
 /** Returns those of `channelKeys` that have data in the drive, once each and in lane order. */
 export function filterRecordedChannels(
@@ -43,7 +56,11 @@ export function getDefaultLaneKeys(
   alertEvents: readonly AlertEvent[],
   laneCount: number,
 ): ChannelKey[] {
-  const keysByPrecedence = new Set([...alertEvents.map(({ channel }) => channel), ...CHANNEL_ORDER]);
+  const keysByPrecedence = new Set([
+    ...alertEvents.map(({ channel }) => channel),
+    ...PREFERRED_LANE_KEYS,
+    ...CHANNEL_ORDER,
+  ]);
   const recordedKeys = [...keysByPrecedence].filter((key) => overview[key] !== undefined);
   return filterRecordedChannels(overview, recordedKeys.slice(0, laneCount));
 }
@@ -52,4 +69,27 @@ export function getDefaultLaneKeys(
 export function toggleLaneKey(laneKeys: readonly ChannelKey[], channelKey: ChannelKey): ChannelKey[] {
   if (laneKeys.includes(channelKey)) return laneKeys.filter((key) => key !== channelKey);
   return CHANNEL_ORDER.filter((key) => key === channelKey || laneKeys.includes(key));
+}
+
+function getHighlightChannelKeys(highlight: Highlight): ChannelKey[] {
+  switch (highlight.kind) {
+    case 'alert':
+      return [highlight.channel];
+    case 'fault':
+      return FAULT_NAMES[highlight.bitIndex] === 'Knock' ? ['knockLevel'] : [];
+    case 'oilPressureDip':
+      return ['oilPress'];
+    case 'fullThrottlePull':
+    case 'dataGap':
+      return ['rpm'];
+  }
+}
+
+/** Adds the lane in which `highlight` can be seen, when its channel was recorded. */
+export function addHighlightLane(
+  overview: MinMaxOverview,
+  laneKeys: readonly ChannelKey[],
+  highlight: Highlight,
+): ChannelKey[] {
+  return filterRecordedChannels(overview, [...laneKeys, ...getHighlightChannelKeys(highlight)]);
 }

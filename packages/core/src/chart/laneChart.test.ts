@@ -1,4 +1,5 @@
-import { createLaneChartInput, createLoadedState, toDriveSamples } from '../../test/chartFixtures';
+import { createLaneChartInput, createLoadedState } from '../../test/chartFixtures';
+import { toDriveSamples, type Columns } from '../../test/sampleColumns';
 import type { AlertEvent } from '../alerts/alertEvent';
 import { createDriveSamples } from '../drives/driveSamples';
 import { IMPERIAL_UNITS, METRIC_UNITS } from '../telemetry/units';
@@ -15,7 +16,7 @@ const OIL_ALERT: AlertEvent = {
   elapsedMs: 200,
 };
 
-function buildLanes(columns: Parameters<typeof toDriveSamples>[0], overrides?: Partial<LaneChartInput>) {
+function buildLanes(columns: Columns, overrides?: Partial<LaneChartInput>) {
   return buildLaneChart(createLaneChartInput(toDriveSamples(columns), overrides)).lanes;
 }
 
@@ -32,7 +33,7 @@ describe('buildLaneChart', () => {
     ['228 to 253 °F', { oilTemp: [109, 123] }, IMPERIAL_UNITS],
     ['11.7 to 15.3', { afr: [15.3, 11.7] }, METRIC_UNITS],
     ['13.9 V', { battery: [13.91, 13.92] }, METRIC_UNITS],
-    ['No data', { battery: [NaN, NaN] }, METRIC_UNITS],
+    ['No data', { battery: [null, null] }, METRIC_UNITS],
   ])('labels the range as "%s"', (expectedText, columns, units) => {
     expect(buildLanes(columns, { units })[0]?.rangeText).toBe(expectedText);
   });
@@ -46,7 +47,7 @@ describe('buildLaneChart', () => {
   });
 
   it('finds gaps at the start, in the middle and at the end', () => {
-    expect(buildLanes({ rpm: [NaN, 1, 1, NaN, NaN, 1, 1, NaN] })[0]?.gaps).toEqual([
+    expect(buildLanes({ rpm: [null, 1, 1, null, null, 1, 1, null] })[0]?.gaps).toEqual([
       { startMs: 0, endMs: 100 },
       { startMs: 200, endMs: 500 },
       { startMs: 600, endMs: 700 },

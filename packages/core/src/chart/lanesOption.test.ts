@@ -5,8 +5,10 @@ import * as echarts from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 import * as fc from 'fast-check';
 
-import { createLaneChartInput, createLoadedState, toDriveSamples } from '../../test/chartFixtures';
+import { createLaneChartInput, createLoadedState } from '../../test/chartFixtures';
+import { createColumn, toDriveSamples } from '../../test/sampleColumns';
 import type { AlertEvent } from '../alerts/alertEvent';
+import type { SampleColumn } from '../drives/sampleChunk';
 import { MAX_SAMPLE_COUNT } from '../drives/sampleTiming';
 import { THEMES } from '../theme/tokens';
 import { buildLaneChart, getSamplesToDraw } from './laneChart';
@@ -23,10 +25,7 @@ const LOWEST_VALUE_Y = 97;
 const ZOOM_SCALES = Array.from({ length: 14 }, (_value, level) => 2 ** level);
 const POSITION_TOLERANCE = 3;
 const PROPERTY_PARAMETERS = { seed: 20_270_108, numRuns: 20 };
-const OIL_PRESSURES = Float64Array.from(
-  { length: MAX_SAMPLE_COUNT },
-  (_value, index) => 4.5 + Math.sin(index / 40),
-);
+const OIL_PRESSURES = createColumn(MAX_SAMPLE_COUNT, (index) => 4.5 + Math.sin(index / 40));
 const OIL_ALERT: AlertEvent = { id: '1', channel: 'oilPress', value: 1, threshold: 3, at: 0, elapsedMs: 100 };
 
 const sampleIndexArbitrary = fc.integer({ min: 0, max: MAX_SAMPLE_COUNT - 1 });
@@ -57,7 +56,7 @@ function getGapBands(paths: string[]) {
 }
 
 /** Renders a loaded drive at every zoom level around `elapsedMs`, whose position is returned as `x`. */
-function renderZoomLevels(oilPress: Float64Array, elapsedMs: number, width: number) {
+function renderZoomLevels(oilPress: SampleColumn, elapsedMs: number, width: number) {
   const loadState = createLoadedState(toDriveSamples({ oilPress }));
   const input = createLaneChartInput(loadState.samples, { width });
   const fullViewport = getFullViewport(MAX_SAMPLE_COUNT);
@@ -74,7 +73,7 @@ function renderZoomLevels(oilPress: Float64Array, elapsedMs: number, width: numb
   });
 }
 
-function renderLane(oilPress: ArrayLike<number>, alertEvents: AlertEvent[] = []): string[] {
+function renderLane(oilPress: SampleColumn, alertEvents: AlertEvent[] = []): string[] {
   const input = createLaneChartInput(toDriveSamples({ oilPress }), { alertEvents });
   return renderPaths(buildLanesOption(buildLaneChart(input), THEME), input.width);
 }
@@ -103,7 +102,7 @@ describe('buildLanesOption', () => {
         fc.integer({ min: 20, max: MAX_SAMPLE_COUNT - 20 }),
         widthArbitrary,
         (centerIndex, width) => {
-          const oilPress = OIL_PRESSURES.slice().fill(NaN, centerIndex - 20, centerIndex + 20);
+          const oilPress = OIL_PRESSURES.slice().fill(null, centerIndex - 20, centerIndex + 20);
 
           const levelsWithGap = renderZoomLevels(oilPress, centerIndex * 100, width).filter(({ x, paths }) =>
             getGapBands(paths).some(
@@ -119,13 +118,13 @@ describe('buildLanesOption', () => {
   });
 
   it('breaks the line at a gap', () => {
-    const vertices = getLineVertices(renderLane([4, 5, NaN, 4, 5]));
+    const vertices = getLineVertices(renderLane([4, 5, null, 4, 5]));
 
     expect(vertices.map(({ command, x }) => `${command}${x}`)).toEqual(['M0', 'L80', 'M240', 'L320']);
   });
 
   it('draws a single sample between two gaps', () => {
-    const vertices = getLineVertices(renderLane([NaN, 4, NaN]));
+    const vertices = getLineVertices(renderLane([null, 4, null]));
 
     expect(vertices.map(({ command, x }) => `${command}${x}`)).toEqual(['M160', 'L161']);
   });

@@ -1,6 +1,7 @@
 import type { LineSeriesOption } from 'echarts/charts';
 import type { GraphicComponentOption } from 'echarts/components';
 
+import { clampValue } from '../format/numbers';
 import { METRIC_UNITS } from '../telemetry/units';
 import type { Theme } from '../theme/tokens';
 import { getDefaultLaneKeys } from './chartChannels';
@@ -18,6 +19,9 @@ import {
 import { getFractionAtTime, getFullViewport } from './viewport';
 
 const LINE_WIDTH = 1.4;
+const MIN_LINE_WIDTH = 0.6;
+/** A line that would cover more of its lane is drawn thinner, so that it does not merge into a block. */
+const MAX_LINE_COVERAGE = 0.1;
 /** echarts skips a shorter line, which would hide a few samples between two gaps. */
 const MIN_SEGMENT_WIDTH = 1;
 const AREA_OPACITY = 0.1;
@@ -27,7 +31,6 @@ const ALERT_MARKER_RADIUS = 3.5;
 const MIN_GAP_WIDTH = 2;
 const GAP_OPACITY = 0.14;
 const NARROW_GAP_OPACITY = 0.45;
-const STRIP_LINE_WIDTH = 1;
 /** The overview strip has this part of the buckets of a lane of the same width. */
 const STRIP_RESOLUTION = 0.4;
 
@@ -51,9 +54,21 @@ function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
   return pixelPoints;
 }
 
-function createAreaSeries(chart: LaneChart, lane: Lane, color: string, lineWidth: number): LineSeriesOption {
+function getLineWidth(chart: LaneChart, lane: Lane, pixelPoints: PixelPoint[]): number {
+  let verticalLength = 0;
+  let previousY: number | null = null;
+  for (const point of pixelPoints) {
+    if (point[1] !== null && previousY !== null) verticalLength += Math.abs(point[1] - previousY);
+    previousY = point[1];
+  }
+  const plotArea = chart.width * (lane.plotBottom - lane.plotTop);
+  return clampValue((MAX_LINE_COVERAGE * plotArea) / Math.max(verticalLength, 1), MIN_LINE_WIDTH, LINE_WIDTH);
+}
+
+function createAreaSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption {
+  const pixelPoints = getPixelPoints(chart, lane);
   return {
-    ...createLineSeries(lane.channelKey, getPixelPoints(chart, lane), color, lineWidth),
+    ...createLineSeries(lane.channelKey, pixelPoints, color, getLineWidth(chart, lane, pixelPoints)),
     areaStyle: { color, opacity: AREA_OPACITY, origin: lane.plotBottom },
   };
 }
@@ -114,9 +129,7 @@ function createLaneGraphics(chart: LaneChart, lane: Lane, theme: Theme): Graphic
 export function buildLanesOption(chart: LaneChart, theme: Theme): PlotOption {
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) =>
-      createAreaSeries(chart, lane, theme.channelColors[lane.channelKey], LINE_WIDTH),
-    ),
+    chart.lanes.map((lane) => createAreaSeries(chart, lane, theme.channelColors[lane.channelKey])),
     chart.lanes.flatMap((lane) => createLaneGraphics(chart, lane, theme)),
   );
 }
@@ -138,7 +151,7 @@ export function buildOverviewStripOption(
   const chart = { ...coarseChart, width: input.width };
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) => createAreaSeries(chart, lane, theme.colors.textMuted, STRIP_LINE_WIDTH)),
+    chart.lanes.map((lane) => createAreaSeries(chart, lane, theme.colors.textMuted)),
     input.alertEvents.map(({ elapsedMs }) =>
       createAlertMarker(getX(chart, elapsedMs), ALERT_MARKER_RADIUS, theme),
     ),

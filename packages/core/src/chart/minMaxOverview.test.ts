@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-import { buildMinMaxOverview, toDriveSamples } from '../../test/chartFixtures';
+import { buildMinMaxOverview } from '../../test/chartFixtures';
+import { repeatValue, toDriveSamples } from '../../test/sampleColumns';
 import { buildChannelOverview, minMaxOverviewSchema } from './minMaxOverview';
 
 /** Returns the overview of a drive with four samples per bucket that starts with `firstValues`. */
-function buildRpmOverview(firstValues: number[]) {
-  const rpm = new Float64Array(1_920).fill(900);
-  rpm.set(firstValues);
+function buildRpmOverview(firstValues: (number | null)[]) {
+  const rpm = [...firstValues, ...repeatValue(900, 1_920 - firstValues.length)];
   return buildChannelOverview(toDriveSamples({ rpm }), 'rpm');
 }
 
@@ -18,11 +18,11 @@ describe('buildChannelOverview', () => {
   });
 
   it('lists a bucket that misses one sample', () => {
-    expect(buildRpmOverview([1, 1, 1, 1, 1, NaN])?.gapBucketIndexes).toEqual([1]);
+    expect(buildRpmOverview([1, 1, 1, 1, 1, null])?.gapBucketIndexes).toEqual([1]);
   });
 
   it('stores two nulls for a bucket without data', () => {
-    expect(buildRpmOverview([NaN, NaN, NaN, NaN])?.extremes.slice(0, 3)).toEqual([null, null, 900]);
+    expect(buildRpmOverview([null, null, null, null])?.extremes.slice(0, 3)).toEqual([null, null, 900]);
   });
 
   it('returns null for a channel that was not recorded', () => {
@@ -30,13 +30,13 @@ describe('buildChannelOverview', () => {
   });
 
   it('returns null for a channel that has only gaps', () => {
-    expect(buildChannelOverview(toDriveSamples({ rpm: [NaN, NaN] }), 'rpm')).toBeNull();
+    expect(buildChannelOverview(toDriveSamples({ rpm: [null, null] }), 'rpm')).toBeNull();
   });
 });
 
 describe('minMaxOverviewSchema', () => {
   it.each([1, 480, 481, 6_000, 144_000])('accepts the overview of %i samples as JSON', (sampleCount) => {
-    const overview = buildMinMaxOverview(toDriveSamples({ rpm: new Float64Array(sampleCount) }));
+    const overview = buildMinMaxOverview(toDriveSamples({ rpm: repeatValue(900, sampleCount) }));
 
     expect(v.parse(minMaxOverviewSchema, JSON.parse(JSON.stringify(overview)))).toEqual(overview);
   });

@@ -1,24 +1,34 @@
 import type { SampleLoader } from '@engine-telemetry/core/chart/sampleLoader';
-import type { Route } from '@engine-telemetry/core/drives/route';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 
+import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
 import { RouteCard } from '../routeMap/RouteCard';
 import type { ChartController } from './chart/useChartController';
+import type { DriveDetail } from './driveDetail';
 import { useCursorSample } from './useCursorSample';
 
 interface CursorRouteCardProps {
-  route: Route;
+  detail: DriveDetail;
   controller: ChartController;
   loader: SampleLoader;
   height: number;
 }
 
 /** The route with a marker at the cursor's sample. A tap on the route moves the cursor. */
-export function CursorRouteCard({ route, controller, loader, height }: CursorRouteCardProps): ReactNode {
+export function CursorRouteCard({ detail, controller, loader, height }: CursorRouteCardProps): ReactNode {
   const { coordinate } = useCursorSample(controller.positionStore, loader);
+  if (detail.isRouteWithheld) {
+    return (
+      <RowGroup>
+        <ListRow icon={MapPinOff} label="Route not shared" />
+      </RowGroup>
+    );
+  }
   return (
     <RouteCard
-      route={route}
+      route={detail.overview.route}
       markerCoordinate={coordinate}
       onSelectSample={controller.moveCursor}
       height={height}

@@ -1,9 +1,14 @@
-import { getDefaultLaneKeys, toggleLaneKey } from '@engine-telemetry/core/chart/chartChannels';
+import {
+  addHighlightLane,
+  getDefaultLaneKeys,
+  toggleLaneKey,
+} from '@engine-telemetry/core/chart/chartChannels';
 import { getViewportAround } from '@engine-telemetry/core/chart/viewport';
 import type { Highlight } from '@engine-telemetry/core/drives/highlights/highlight';
 import type { ChunkReader } from '@engine-telemetry/core/drives/sampleChunk';
 import { SAMPLE_INTERVAL_MS } from '@engine-telemetry/core/drives/sampleTiming';
-import { useReducer, useRef, type ReactNode } from 'react';
+import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -35,9 +40,9 @@ function getFocusIndex({ focusMs }: Highlight): number {
   return Math.round(focusMs / SAMPLE_INTERVAL_MS);
 }
 
-/** Returns the sample of the most severe highlight that has values, or else the middle of the drive. */
+/** Returns the sample of the most severe problem, or else the middle of the drive. */
 function getInitialCursorIndex({ drive, overview }: DriveDetail): number {
-  const highlight = overview.highlights.find(({ kind }) => kind !== 'dataGap');
+  const highlight = overview.highlights.find(({ kind }) => kind !== 'dataGap' && kind !== 'fullThrottlePull');
   return highlight === undefined ? Math.floor(drive.sampleCount / 2) : getFocusIndex(highlight);
 }
 
@@ -53,14 +58,15 @@ export function DriveDetailContent({
   const sizes = getDetailSizes(layout, overview, useWindowDimensions().fontScale);
   const controller = useChartController(drive.sampleCount, getInitialCursorIndex(detail));
   const loader = useSampleLoader(drive.sampleCount, readChunks, controller.positionStore);
-  const [laneKeys, toggleLane] = useReducer(
-    toggleLaneKey,
+  const [laneKeys, setLaneKeys] = useState(() =>
     getDefaultLaneKeys(overview.minMax, alertEvents, getDefaultLaneCount(sizes)),
   );
+  const toggleLane = useCallback((key: ChannelKey) => setLaneKeys((keys) => toggleLaneKey(keys, key)), []);
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
 
   function showHighlight(highlight: Highlight): void {
+    setLaneKeys(addHighlightLane(overview.minMax, laneKeys, highlight));
     controller.showViewport(getViewportAround(highlight, drive.sampleCount));
     controller.moveCursor(getFocusIndex(highlight));
     if (!layout.isSplit) scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
@@ -74,12 +80,7 @@ export function DriveDetailContent({
         <>
           {notice}
           <SampleNotices loader={loader} />
-          <CursorRouteCard
-            route={overview.route}
-            controller={controller}
-            loader={loader}
-            height={sizes.mapHeight}
-          />
+          <CursorRouteCard detail={detail} controller={controller} loader={loader} height={sizes.mapHeight} />
           <ValuesPanel
             overview={overview.minMax}
             positionStore={controller.positionStore}

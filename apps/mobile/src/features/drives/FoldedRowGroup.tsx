@@ -1,35 +1,35 @@
-import { Children, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { RowGroup } from '../../ui/RowGroup';
 import { TextButton } from '../../ui/TextButton';
 
-const FOLDED_ROW_COUNT = 5;
 const ROWS_PER_STEP = 30;
 
 interface FoldedRowGroupProps {
-  /** Names the rows for screen readers: "highlights". */
-  pluralNoun: string;
-  children: ReactNode;
+  /** Lists of rows by the plural noun that names them: "pulls". Each list folds by itself. */
+  rowsByNoun: Record<string, ReactNode[]>;
+  foldedRowCount?: number;
 }
 
-/** A `RowGroup` that mounts only its first rows, and more of them on request. */
-export function FoldedRowGroup({ pluralNoun, children }: FoldedRowGroupProps): ReactNode {
-  const [rowLimit, setRowLimit] = useState(FOLDED_ROW_COUNT);
-  const rows = Children.toArray(children);
-  const nextRowCount = Math.min(rows.length - rowLimit, ROWS_PER_STEP);
-  // The button would take the space of a single hidden row.
-  const isFolded = nextRowCount > 1;
-  const label = `Show ${nextRowCount} more`;
-  return (
-    <RowGroup>
-      {isFolded ? rows.slice(0, rowLimit) : rows}
-      {isFolded && (
-        <TextButton
-          label={label}
-          accessibilityLabel={`${label} ${pluralNoun}`}
-          onPress={() => setRowLimit(rowLimit + nextRowCount)}
-        />
-      )}
-    </RowGroup>
-  );
+/** A `RowGroup` that mounts only the first rows of each list, and more of them on request. */
+export function FoldedRowGroup({ rowsByNoun, foldedRowCount = 5 }: FoldedRowGroupProps): ReactNode {
+  const [rowLimits, setRowLimits] = useState<Record<string, number>>({});
+
+  function foldRows(noun: string, rows: ReactNode[]): ReactNode[] {
+    const rowLimit = rowLimits[noun] ?? foldedRowCount;
+    const hiddenCount = rows.length - rowLimit;
+    // The button would take the space of a single hidden row.
+    if (hiddenCount <= 1) return rows;
+    const countText = hiddenCount > ROWS_PER_STEP ? `${ROWS_PER_STEP} of ${hiddenCount}` : hiddenCount;
+    return [
+      ...rows.slice(0, rowLimit),
+      <TextButton
+        key="more"
+        label={`Show ${countText} more ${noun}`}
+        onPress={() => setRowLimits({ ...rowLimits, [noun]: rowLimit + ROWS_PER_STEP })}
+      />,
+    ];
+  }
+
+  return <RowGroup>{Object.entries(rowsByNoun).map(([noun, rows]) => foldRows(noun, rows))}</RowGroup>;
 }

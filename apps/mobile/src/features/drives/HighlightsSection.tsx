@@ -5,6 +5,7 @@ import {
   HIGHLIGHT_COLOR_TOKENS,
 } from '@engine-telemetry/core/drives/highlights/describeHighlight';
 import {
+  HIGHLIGHT_KINDS,
   isPull,
   type Highlight,
   type HighlightKind,
@@ -28,12 +29,14 @@ import { Section } from '../../ui/Section';
 import { usePreference } from '../preferences/usePreference';
 import { FoldedRowGroup } from './FoldedRowGroup';
 
-const HIGHLIGHT_ICONS: Record<HighlightKind, LucideIcon> = {
-  alert: OctagonAlert,
-  fault: TriangleAlert,
-  oilPressureDip: Droplet,
-  fullThrottlePull: Zap,
-  dataGap: BluetoothOff,
+const FOLDED_ROWS_PER_KIND = 3;
+
+const KIND_APPEARANCES: Record<HighlightKind, { icon: LucideIcon; pluralNoun: string }> = {
+  alert: { icon: OctagonAlert, pluralNoun: 'alerts' },
+  fault: { icon: TriangleAlert, pluralNoun: 'faults' },
+  oilPressureDip: { icon: Droplet, pluralNoun: 'dips' },
+  fullThrottlePull: { icon: Zap, pluralNoun: 'pulls' },
+  dataGap: { icon: BluetoothOff, pluralNoun: 'gaps' },
 };
 
 interface HighlightsSectionProps {
@@ -42,34 +45,49 @@ interface HighlightsSectionProps {
   onComparePulls: () => void;
 }
 
+function HighlightRow({
+  highlight,
+  onSelect,
+}: Pick<HighlightsSectionProps, 'onSelect'> & { highlight: Highlight }): ReactNode {
+  const { title, detail } = describeHighlight(highlight, usePreference('units'));
+  return (
+    <ListRow
+      label={title}
+      description={detail}
+      value={formatDuration(highlight.startMs)}
+      leading={
+        <Icon icon={KIND_APPEARANCES[highlight.kind].icon} color={HIGHLIGHT_COLOR_TOKENS[highlight.kind]} />
+      }
+      accessibilityHint="Shows it on the chart"
+      onPress={() => onSelect(highlight)}
+    />
+  );
+}
+
 export function HighlightsSection({ overview, onSelect, onComparePulls }: HighlightsSectionProps): ReactNode {
-  const units = usePreference('units');
   const { noProblemsText, skippedChecksText, omittedText } = describeChecks(overview);
   const notes = [omittedText, skippedChecksText].filter((note) => note !== null);
 
+  function renderRows(kind: HighlightKind): ReactNode[] {
+    return overview.highlights
+      .filter((highlight) => highlight.kind === kind)
+      .map((highlight, index) => <HighlightRow key={index} highlight={highlight} onSelect={onSelect} />);
+  }
+
+  const rowsByNoun = Object.fromEntries(
+    HIGHLIGHT_KINDS.map((kind) => [KIND_APPEARANCES[kind].pluralNoun, renderRows(kind)]),
+  );
+
   return (
     <Section title="Highlights">
-      <FoldedRowGroup pluralNoun="highlights">
-        {noProblemsText !== null && (
+      {noProblemsText !== null && (
+        <RowGroup>
           <ListRow label={noProblemsText} leading={<Icon icon={CircleCheck} color="success" />} />
-        )}
-        {overview.highlights.map((highlight, index) => {
-          const { title, detail } = describeHighlight(highlight, units);
-          return (
-            <ListRow
-              key={index}
-              label={title}
-              description={detail}
-              value={formatDuration(highlight.startMs)}
-              leading={
-                <Icon icon={HIGHLIGHT_ICONS[highlight.kind]} color={HIGHLIGHT_COLOR_TOKENS[highlight.kind]} />
-              }
-              accessibilityHint="Shows it on the chart"
-              onPress={() => onSelect(highlight)}
-            />
-          );
-        })}
-      </FoldedRowGroup>
+        </RowGroup>
+      )}
+      {overview.highlights.length > 0 && (
+        <FoldedRowGroup rowsByNoun={rowsByNoun} foldedRowCount={FOLDED_ROWS_PER_KIND} />
+      )}
       {notes.length > 0 && (
         <AppText variant="caption" color="textMuted">
           {notes.join(' ')}

@@ -8,4 +8,6 @@ export interface DriveDetail {
   vehicleName: string | null;
   overview: DriveOverview;
   alertEvents: AlertEvent[];
+  /** True when the owner shares the drive without its route. */
+  isRouteWithheld?: boolean;
 }

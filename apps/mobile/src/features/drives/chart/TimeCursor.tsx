@@ -15,7 +15,7 @@ import { CursorAxis } from './CursorAxis';
 import { CursorLine, type CursorDot } from './CursorLine';
 import type { ChartController } from './useChartController';
 
-const MIN_TICK_SPACING = 72;
+const MIN_TICK_SPACING = 64;
 /** The number of screen-reader steps that cross the viewport. */
 const STEPS_PER_VIEWPORT = 20;
 

@@ -61,27 +61,27 @@ export function OtherDrives({ source, drive, slots, onToggle }: DrivePickerProps
     );
   }
 
+  const rows = drives.map((otherDrive) => (
+    <ListRow
+      key={otherDrive.id}
+      label={otherDrive.name}
+      description={`${formatDayAndTime(otherDrive.startedAt, clock.getEpochMs())} · ${formatCount(otherDrive.summary.pullCount, 'pull')}`}
+      trailing={
+        <View style={styles.badges}>
+          {slots.map(
+            (slot, slotIndex) =>
+              slot?.drive.id === otherDrive.id && <SlotBadge key={slotIndex} slotIndex={slotIndex} />,
+          )}
+        </View>
+      }
+      hasChevron
+      onPress={() => setOpenDrive(otherDrive)}
+    />
+  ));
+
   return (
     <>
-      <FoldedRowGroup pluralNoun="drives">
-        {drives.map((otherDrive) => (
-          <ListRow
-            key={otherDrive.id}
-            label={otherDrive.name}
-            description={`${formatDayAndTime(otherDrive.startedAt, clock.getEpochMs())} · ${formatCount(otherDrive.summary.pullCount, 'pull')}`}
-            trailing={
-              <View style={styles.badges}>
-                {slots.map(
-                  (slot, slotIndex) =>
-                    slot?.drive.id === otherDrive.id && <SlotBadge key={slotIndex} slotIndex={slotIndex} />,
-                )}
-              </View>
-            }
-            hasChevron
-            onPress={() => setOpenDrive(otherDrive)}
-          />
-        ))}
-      </FoldedRowGroup>
+      <FoldedRowGroup rowsByNoun={{ drives: rows }} />
       {openDrive !== null && (
         <DrivePullsSheet
           source={source}

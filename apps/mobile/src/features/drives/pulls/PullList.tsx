@@ -20,22 +20,19 @@ export function PullList({
   onToggle,
 }: PullSelectionProps & { pulls: readonly DrivePull[] }): ReactNode {
   const units = usePreference('units');
-  return (
-    <FoldedRowGroup pluralNoun="pulls">
-      {pulls.map((drivePull) => {
-        const slotIndex = findSlotIndex(slots, drivePull);
-        return (
-          <ListRow
-            key={drivePull.pull.startMs}
-            role="checkbox"
-            aria-checked={slotIndex !== null}
-            label={`Pull at ${formatDuration(drivePull.pull.startMs)}`}
-            description={describeHighlight(drivePull.pull, units).detail}
-            leading={<SlotBadge slotIndex={slotIndex} />}
-            onPress={() => onToggle(drivePull)}
-          />
-        );
-      })}
-    </FoldedRowGroup>
-  );
+  const rows = pulls.map((drivePull) => {
+    const slotIndex = findSlotIndex(slots, drivePull);
+    return (
+      <ListRow
+        key={drivePull.pull.startMs}
+        role="checkbox"
+        aria-checked={slotIndex !== null}
+        label={`Pull at ${formatDuration(drivePull.pull.startMs)}`}
+        description={describeHighlight(drivePull.pull, units).detail}
+        leading={<SlotBadge slotIndex={slotIndex} />}
+        onPress={() => onToggle(drivePull)}
+      />
+    );
+  });
+  return <FoldedRowGroup rowsByNoun={{ pulls: rows }} />;
 }

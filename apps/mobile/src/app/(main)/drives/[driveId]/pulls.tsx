@@ -1,0 +1,1 @@
+export { ComparePullsScreen as default } from '../../../../features/drives/pulls/ComparePullsScreen';
