@@ -1,6 +1,9 @@
 import { createApiClient, type ApiClient } from '@engine-telemetry/core/api/apiClient';
 import { gzipSync, strToU8 } from 'fflate';
 
+/** Compression blocks the JavaScript thread. The default level 6 takes half as long again to save 3 % more. */
+const GZIP_LEVEL = 4;
+
 interface HttpOptions {
   serverUrl: string;
   fetch: (url: string, options: RequestInit) => Promise<Response>;
@@ -21,7 +24,7 @@ export function createHttpApiClient({ serverUrl, fetch }: HttpOptions): ApiClien
   return createApiClient({
     baseUrl: serverUrl,
     createTimeoutSignal: (timeoutMs: number) => AbortSignal.timeout(timeoutMs),
-    gzipText: (text) => gzipSync(strToU8(text)),
+    gzipText: (text) => gzipSync(strToU8(text), { level: GZIP_LEVEL }),
     async fetch(url, options) {
       const response = await fetch(url, options);
       return {

@@ -28,6 +28,7 @@ export function AdoptionOffer({ user }: { user: User }): ReactNode {
     queryKey: ['unownedCounts'],
     queryFn: syncRepository.countUnownedRows,
     meta: { tables: ['vehicles', 'drives'] },
+    gcTime: 0,
   });
   const closeSheet = (): void => router.setParams({ confirm: undefined });
   const adoption = useMutation({
@@ -48,7 +49,7 @@ export function AdoptionOffer({ user }: { user: User }): ReactNode {
       {confirm === 'adoption' && (
         <ConfirmSheet
           title={`Add ${countsText} to your account?`}
-          message={`What you saved on this phone while signed out then belongs to ${user.email} and syncs with it, recorded routes included.`}
+          message={`Everything you saved while signed out will sync to ${user.email}, including any recorded routes.`}
           confirmLabel="Add to account"
           cancelLabel="Not now"
           isDestructive={false}

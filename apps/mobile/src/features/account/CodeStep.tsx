@@ -3,7 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { TextButton } from '../../ui/TextButton';
@@ -64,7 +66,7 @@ export function CodeStep({ title, email, confirmCode, resendCode, onBack }: Code
       title={title}
       icon={MailCheck}
       heading="Check your e-mail"
-      message={`Enter the ${CODE_LENGTH}-digit code for ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes. No e-mail? Look in your spam folder.`}
+      message={`Enter the ${CODE_LENGTH}-digit code for ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       links={
         <>
           <ResendCodeButton key={resendCount} isSending={resend.isPending} onPress={() => resend.mutate()} />
@@ -73,7 +75,13 @@ export function CodeStep({ title, email, confirmCode, resendCode, onBack }: Code
       }
     >
       <CodeInput code={code} hasError={codeError !== null} onChangeCode={changeCode} />
-      {codeError !== null && <ErrorMessage message={codeError.message} />}
+      {codeError === null ? (
+        <AppText variant="caption" color="textMuted" style={styles.hint}>
+          No e-mail? Look in your spam folder.
+        </AppText>
+      ) : (
+        <ErrorMessage message={codeError.message} />
+      )}
       <RequestErrorNotice
         title="Can't check the code right now"
         error={confirmation.error}
@@ -89,3 +97,5 @@ export function CodeStep({ title, email, confirmCode, resendCode, onBack }: Code
     </AccountFormScreen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

@@ -17,8 +17,14 @@ import { isFieldError } from './describeRequestError';
 import { RequestErrorNotice } from './RequestErrorNotice';
 import { usePasswordInputProps } from './usePasswordInputProps';
 
-/** `onlineOnlyCount` is null while it is unknown or changing, which disables the deletion. */
-export function DeleteAccountForm({ onlineOnlyCount }: { onlineOnlyCount: number | null }): ReactNode {
+interface DeleteAccountFormProps {
+  /** Null while it is unknown or changing, which disables the deletion. */
+  onlineOnlyCount: number | null;
+  /** Asks the server again, and resolves with the new `onlineOnlyCount`. */
+  refetchCount: () => Promise<number | null>;
+}
+
+export function DeleteAccountForm({ onlineOnlyCount, refetchCount }: DeleteAccountFormProps): ReactNode {
   const { accountSession } = useRuntime();
   const showToast = useShowToast();
   const passwordInputProps = usePasswordInputProps('current');
@@ -37,8 +43,11 @@ export function DeleteAccountForm({ onlineOnlyCount }: { onlineOnlyCount: number
     deletion.mutate(form.getValues('password'));
   }
 
-  function submitForm(): void {
-    void form.handleSubmit(onlineOnlyCount === 0 ? deleteAccount : () => setIsLossWarningOpen(true))();
+  /** Counts again first, because another phone may have uploaded a drive since this screen opened. */
+  async function deleteOrWarn(): Promise<void> {
+    const currentCount = await refetchCount();
+    if (currentCount === 0) deleteAccount();
+    else setIsLossWarningOpen(currentCount !== null);
   }
 
   return (
@@ -60,8 +69,8 @@ export function DeleteAccountForm({ onlineOnlyCount }: { onlineOnlyCount: number
         label="Delete my account"
         variant="danger"
         disabled={onlineOnlyCount === null}
-        isLoading={deletion.isPending}
-        onPress={submitForm}
+        isLoading={form.formState.isSubmitting || deletion.isPending}
+        onPress={() => void form.handleSubmit(deleteOrWarn)()}
       />
       {isLossWarningOpen && onlineOnlyCount !== null && (
         <ConfirmSheet

@@ -37,6 +37,11 @@ function DeletionSteps({ user }: { user: User }): ReactNode {
   });
   const onlineOnlyCount = countQuery.isSuccess ? countQuery.data : null;
 
+  async function refetchCount(): Promise<number | null> {
+    const { isSuccess, data } = await countQuery.refetch();
+    return isSuccess ? data : null;
+  }
+
   return (
     <>
       {countQuery.isPending && (
@@ -62,7 +67,10 @@ function DeletionSteps({ user }: { user: User }): ReactNode {
           onDownload={() => download.mutate()}
         />
       )}
-      <DeleteAccountForm onlineOnlyCount={download.isPending ? null : onlineOnlyCount} />
+      <DeleteAccountForm
+        onlineOnlyCount={download.isPending ? null : onlineOnlyCount}
+        refetchCount={refetchCount}
+      />
     </>
   );
 }

@@ -21,9 +21,11 @@ import { SyncStatusCard } from '../sync/SyncStatusCard';
 import { AdoptionOffer } from './AdoptionOffer';
 import { SessionExpiredNotice } from './SessionExpiredNotice';
 import { SignOutSheet } from './SignOutSheet';
+import { useAccount } from './useAccount';
 
 export function SignedInAccount({ user }: { user: User }): ReactNode {
   const { clock } = useServices();
+  const { isSessionExpired } = useAccount();
   const isSyncEnabled = usePreference('syncEnabled');
   const lastSyncAt = usePreference('lastSyncAt');
   const savePreferences = useSavePreferences();
@@ -34,7 +36,7 @@ export function SignedInAccount({ user }: { user: User }): ReactNode {
       <ParkedOnly>
         <SessionExpiredNotice />
         <PendingDeletesNotice />
-        <AdoptionOffer user={user} />
+        {!isSessionExpired && <AdoptionOffer user={user} />}
         <SyncStatusCard ownerId={user.id} />
         <Section title="Sync">
           <RowGroup>

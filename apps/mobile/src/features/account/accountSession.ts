@@ -73,6 +73,7 @@ export function createAccountSession(dependencies: Dependencies): AccountSession
     await tokenStorage.writeToken(user.id, token);
     if (!isSameUser) await preferences.updatePreferences({ account: user, lastSyncAt: null });
     store.setState({ user, isSessionExpired: false });
+    if (previousUser !== null && !isSameUser) void revokeToken(previousUser.id);
   }
 
   async function signOut(): Promise<void> {

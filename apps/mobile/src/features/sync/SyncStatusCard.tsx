@@ -59,7 +59,7 @@ export function SyncStatusCard({ ownerId }: { ownerId: string }): ReactNode {
         />
       )}
       <View style={styles.statistics}>
-        <Statistic label="Synced" value={formatInteger(counts.syncedDriveCount)} />
+        <Statistic label="Drives synced" value={formatInteger(counts.syncedDriveCount)} />
         <Statistic label="To upload" value={formatInteger(counts.unsentDriveCount)} />
         <Statistic
           label="Failed"

@@ -27,17 +27,18 @@ export function getSyncStatus(conditions: SyncConditions, nowEpochMs: number): S
   if (!conditions.isSyncEnabled) {
     return { kind: 'off', title: 'Sync is off', detail: 'New drives stay on this phone only.' };
   }
-  if (conditions.isRunning) {
-    const title =
-      upload === null ? 'Syncing…' : `Uploading drive ${upload.driveIndex + 1} of ${upload.driveCount}`;
-    return { kind: 'running', title, detail: 'You can keep using the app.' };
-  }
-  if (error !== null && !conditions.isOnline) {
+  // Before `isRunning`, so that the text does not flicker on each retry.
+  if (error !== null && !conditions.isOnline && upload === null) {
     return {
       kind: 'offline',
       title: 'Waiting for a connection',
       detail: "Sync continues once you're back online.",
     };
+  }
+  if (conditions.isRunning) {
+    const title =
+      upload === null ? 'Syncing…' : `Uploading drive ${upload.driveIndex + 1} of ${upload.driveCount}`;
+    return { kind: 'running', title, detail: 'You can keep using the app.' };
   }
   if (error !== null) {
     return {

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createNodeServices } from '../dev/nodeServices';
+import { renderApp } from './renderApp';
+import { createSyncActions, observeSyncRequests, OWNER_CREDENTIALS } from './syncPhone';
+
+/** Renders the real routes against a fake server that has the owner's account. `prepare(phone)` runs first. */
+export async function renderSyncApp({ url, isSignedIn = true, prepare }) {
+  const services = createNodeServices();
+  services.fakeServer.createAccount(OWNER_CREDENTIALS);
+  const requests = observeSyncRequests(services);
+
+  const app = await renderApp({
+    url,
+    services,
+    async prepare(startedApp) {
+      const phone = { ...startedApp, ...createSyncActions(startedApp), requests };
+      if (isSignedIn) await phone.signIn();
+      await prepare?.(phone);
+      await services.clock.advanceTime(0);
+    },
+  });
+
+  /** Runs `action`, then lets the work that it started finish and render. */
+  async function runAction(action: () => unknown) {
+    await act(async () => void (await action()));
+    await app.advanceTime(0);
+  }
+
+  return {
+    ...app,
+    ...createSyncActions(app),
+    requests,
+    runAction,
+    setOnline: (isOnline: boolean) => runAction(() => services.networkMonitor.setOnline(isOnline)),
+    fillField: (label: string, text: string) =>
+      runAction(() => fireEvent.changeText(screen.getByLabelText(label), text)),
+    /** Presses the last button named `name`, which is the one in a sheet when a sheet is open. */
+    async pressButton(name: string | RegExp) {
+      await app.user.press((await screen.findAllByRole('button', { name })).at(-1));
+      await app.advanceTime(0);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { expect, mergeTests } from '@playwright/test';
+
+import { TEST_PASSWORD } from '../../apps/server/test/testData';
+import { createAccountForms } from '../support/phoneAccountForms';
+import { storePhoneDrive } from '../support/phoneDrives';
+import { createPhone, phoneTest } from '../support/phoneTest';
+import { serverTest } from '../support/serverTest';
+
+const test = mergeTests(phoneTest, serverTest);
+
+const OVERHEATING_DRIVE = {
+  name: 'Track session 3',
+  durationMs: 400_000,
+  overheating: { startMs: 60_000, durationMs: 60_000 },
+};
+
+function readDriveContents(phone, driveId: string) {
+  return phone.runInApp(
+    async ({ runtime }, id) => ({
+      chunkJson: (await runtime.driveRepository.createChunkReader(id)(0, 7)).map((chunk) =>
+        JSON.stringify(chunk),
+      ),
+      alertEvents: await runtime.alertEventRepository.listAlertEvents(id),
+    }),
+    driveId,
+  );
+}
+
+test('a drive recorded before sign-up comes back on a second phone', async ({
+  browser,
+  page,
+  phone,
+  phonePreviewUrl,
+  server,
+}) => {
+  const forms = createAccountForms(page);
+  await phone.launchApp({ serverUrl: server.url });
+  const driveId = await storePhoneDrive(phone, OVERHEATING_DRIVE);
+  await phone.openRoute('/settings/account');
+  await forms.pressButton('Create account');
+  await forms.submitCredentials('Driver@Example.com ', TEST_PASSWORD, 'Send code');
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await forms.fillField('6-digit code', server.mailer.getLatestCode('driver@example.com'));
+  await forms.pressButton('Add to account');
+  await phone.openRoute('/history');
+  await expect(page.getByText('Synced', { exact: true }).filter({ visible: true }).first()).toBeVisible();
+
+  const secondPhone = createPhone(await browser.newPage(), phonePreviewUrl);
+  await secondPhone.launchApp({ serverUrl: server.url });
+  await secondPhone.openRoute('/settings/account/sign-in');
+  await createAccountForms(secondPhone.page).submitCredentials(
+    'driver@example.com',
+    TEST_PASSWORD,
+    'Sign in',
+  );
+  await expect(secondPhone.page.getByText('Your account is up to date.')).toBeVisible();
+  await secondPhone.openRoute('/history');
+  await expect(secondPhone.page.getByText('Online only')).toBeVisible();
+  await secondPhone.page.getByRole('button', { name: 'Open Track session 3' }).click();
+
+  await expect(secondPhone.page.getByText('Oil reached 120').first()).toBeVisible();
+  expect(await readDriveContents(secondPhone, driveId)).toEqual(await readDriveContents(phone, driveId));
+  await secondPhone.page.close();
+});
