@@ -1,9 +1,7 @@
 import { formatCount } from '../../format/numbers';
 import type { DriveOverview } from '../driveOverview';
-import type { HighlightKind } from './highlight';
+import { isProblem } from './highlight';
 import type { CheckKey } from './skippedChecks';
-
-const PROBLEM_KINDS: readonly HighlightKind[] = ['alert', 'fault', 'oilPressureDip'];
 
 const CHECK_NAMES: Record<CheckKey, string> = {
   oilTemp: 'oil temperature',
@@ -36,7 +34,7 @@ export function describeChecks(overview: Omit<DriveOverview, 'route'>): ChecksDe
     const skippedChecksText = 'This drive has no engine data, so nothing could be checked.';
     return { noProblemsText: null, skippedChecksText, omittedText: null };
   }
-  const hasProblems = highlights.some(({ kind }) => PROBLEM_KINDS.includes(kind));
+  const hasProblems = highlights.some(isProblem);
   const skippedNames = formatList(skippedChecks.map((checkKey) => CHECK_NAMES[checkKey]));
   return {
     noProblemsText: hasProblems ? null : 'No problems found',

@@ -41,7 +41,7 @@ describe('describeHighlight', () => {
     ['ECU fault: Knock', 'For 3 s, starting at 5,100 rpm', fault],
     ['ECU fault: Knock', '4 times in 3 s', { ...fault, occurrenceCount: 4, rpm: null }],
     ['Oil pressure dip', '2.7 bar at 5,100 rpm; usually 4.7', dip],
-    ['Full-throttle pull', '3,900 to 7,200 rpm · 1.36 bar · AFR 11.9 · intake +5 °C', pull],
+    ['Full-throttle pull', '3,900 to 7,200 rpm · 1.36 bar · AFR 11.9 · intake\u00A0+5\u00A0°C', pull],
     [
       'Full-throttle pull',
       '3,900 to 7,200 rpm · lambda 0.81',
@@ -55,7 +55,7 @@ describe('describeHighlight', () => {
   it.each<[string, Highlight]>([
     ['Peak 253 °F, above the limit for 42 s', oilAlert],
     ['39 psi at 5,100 rpm; usually 68', dip],
-    ['3,900 to 7,200 rpm · 19.7 psi · AFR 11.9 · intake +9 °F', pull],
+    ['3,900 to 7,200 rpm · 19.7 psi · AFR 11.9 · intake\u00A0+9\u00A0°F', pull],
   ])('writes "%s" in imperial units', (detail, highlight) => {
     expect(describeHighlight(highlight, IMPERIAL_UNITS).detail).toBe(detail);
   });

@@ -19,6 +19,8 @@ export const HIGHLIGHT_COLOR_TOKENS: Record<HighlightKind, ColorToken> = {
   dataGap: 'textMuted',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface HighlightDescription {
   title: string;
   detail: string;
@@ -80,7 +82,7 @@ function formatMixture({ leanestAfr, leanestLambda }: PullHighlight, units: Unit
 
 function formatIatRise(iatRise: number, units: UnitPreferences): string {
   const riseText = formatDecimal(toDisplayDifference('iat', iatRise, units), 0);
-  return `intake +${riseText} ${getDisplayUnit('iat', units).label}`;
+  return ['intake', `+${riseText}`, getDisplayUnit('iat', units).label].join(NO_BREAK_SPACE);
 }
 
 function describePull(pull: PullHighlight, units: UnitPreferences): HighlightDescription {

@@ -3,11 +3,11 @@ import { findPulls } from './findPulls';
 
 describe('findPulls', () => {
   it.each([
-    { name: 'meets every threshold exactly', tps: 85, sampleCount: 15, rpmGain: 800, pullCount: 1 },
-    { name: 'has 84 % throttle', tps: 84, sampleCount: 15, rpmGain: 800, pullCount: 0 },
-    { name: 'lasts 1.4 s', tps: 85, sampleCount: 14, rpmGain: 800, pullCount: 0 },
-    { name: 'gains 799 rpm', tps: 85, sampleCount: 15, rpmGain: 799, pullCount: 0 },
-    { name: 'loses 1,000 rpm', tps: 85, sampleCount: 15, rpmGain: -1000, pullCount: 0 },
+    { name: 'meets every threshold exactly', tps: 85, sampleCount: 17, rpmGain: 800, pullCount: 1 },
+    { name: 'has 84 % throttle', tps: 84, sampleCount: 17, rpmGain: 800, pullCount: 0 },
+    { name: 'may have lasted under 1.5 s', tps: 85, sampleCount: 16, rpmGain: 800, pullCount: 0 },
+    { name: 'gains 799 rpm', tps: 85, sampleCount: 17, rpmGain: 799, pullCount: 0 },
+    { name: 'loses 1,000 rpm', tps: 85, sampleCount: 17, rpmGain: -1000, pullCount: 0 },
   ])('finds $pullCount in a run that $name', async ({ tps, sampleCount, rpmGain, pullCount }) => {
     const samples = toDriveSamples({
       tps: repeatValue(tps, sampleCount),

@@ -2,6 +2,7 @@ import { roundToStoredPrecision } from '../../telemetry/channels';
 import { type DriveSamples, getSampleValue } from '../driveSamples';
 import { getRangeStatistics } from '../rangeStatistics';
 import { findRuns, getFullRange, getRangeDurationMs, type SampleRange } from '../sampleRanges';
+import { SAMPLE_INTERVAL_MS } from '../sampleTiming';
 import type { YieldToEventLoop } from '../yieldToEventLoop';
 import type { PullHighlight } from './highlight';
 import { toHighlightInterval } from './highlightInterval';
@@ -10,6 +11,9 @@ import { findLargestRpmRise, getRpmGain, type RpmRise } from './rpmRise';
 const MIN_THROTTLE_PERCENT = 85;
 const MIN_DURATION_MS = 1_500;
 const MIN_RPM_GAIN = 800;
+
+/** A run's last sample counts for a whole interval, and holds a reading that can be another interval old. */
+const DURATION_UNCERTAINTY_MS = 2 * SAMPLE_INTERVAL_MS;
 
 /** Below this boost, the wideband sensor still reads the fuel cut of the preceding gear change. */
 const UNDER_BOOST_BAR = 0.5;
@@ -55,7 +59,7 @@ export async function findPulls(
 
   const pulls: PullHighlight[] = [];
   for (const run of findRuns(getFullRange(samples), (index) => (tps[index] ?? NaN) >= MIN_THROTTLE_PERCENT)) {
-    if (getRangeDurationMs(run) < MIN_DURATION_MS) continue;
+    if (getRangeDurationMs(run) - DURATION_UNCERTAINTY_MS < MIN_DURATION_MS) continue;
     const rise = findLargestRpmRise(rpm, run);
     if (rise === null || getRpmGain(rise) < MIN_RPM_GAIN) continue;
     if (pulls.length % PULLS_PER_STEP === 0) await yieldToEventLoop();

@@ -68,3 +68,7 @@ export type PullHighlight = HighlightOfKind<'fullThrottlePull'>;
 export function isPull(highlight: Highlight): highlight is PullHighlight {
   return highlight.kind === 'fullThrottlePull';
 }
+
+export function isProblem({ kind }: Highlight): boolean {
+  return kind === 'alert' || kind === 'fault' || kind === 'oilPressureDip';
+}
