@@ -8,7 +8,6 @@ import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 import { insertAlertEvent } from '../src/database/alertEventRepository';
 import type { Database } from '../src/database/database';
 import { writeChunk, writeOverview } from '../src/database/driveContents';
-import type { Repositories } from '../src/database/repositories';
 import type { SqlValue } from '../src/services/sqlDatabase';
 
 interface DriveOptions {
@@ -68,15 +67,4 @@ export async function storeDrive(
     }
   });
   return id;
-}
-
-export function storeVehicle({ vehicleRepository }: Repositories, vehicle: { id: string; name: string }) {
-  return vehicleRepository.createVehicle({
-    ...vehicle,
-    ownerId: null,
-    make: null,
-    model: null,
-    year: null,
-    createdAt: 0,
-  });
 }

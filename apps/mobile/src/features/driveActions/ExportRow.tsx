@@ -52,7 +52,7 @@ export function ExportRow({ drive, format }: { drive: Drive; format: ExportForma
       <View style={styles.rowWithStatus}>
         <ListRow
           icon={icon}
-          label={`Exporting… ${percent} %`}
+          label={`Exporting… ${percent}%`}
           trailing={
             <TextButton
               label="Cancel"

@@ -53,7 +53,7 @@ export function OwnDriveDetail({ detail }: { detail: DriveDetail & { drive: Stor
               <Notice
                 icon={CirclePause}
                 title="Interrupted"
-                message="The app closed while recording. Everything up to then is here."
+                message="Recorded up to the moment the app closed."
               />
             )}
           </>

@@ -54,20 +54,21 @@ export function DriveList<Item extends ListedDrive>({
 
   function renderDrive(drive: Item): ReactNode {
     const onDelete = onDeleteDrive && ((): void => onDeleteDrive(drive));
-    const card = (
+    const renderCard = (isSwiped: boolean): ReactNode => (
       <DriveCard
         drive={drive}
         badge={renderBadge?.(drive)}
-        onOpen={() => onOpenDrive(drive)}
+        onOpen={() => {
+          if (!isSwiped) onOpenDrive(drive);
+        }}
         onDelete={onDelete}
       />
     );
-    return onDelete ? (
+    if (onDelete === undefined) return renderCard(false);
+    return (
       <SwipeToDelete item={drive} onDelete={onDelete}>
-        {card}
+        {renderCard}
       </SwipeToDelete>
-    ) : (
-      card
     );
   }
 

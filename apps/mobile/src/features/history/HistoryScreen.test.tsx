@@ -3,20 +3,23 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
-import { OIL_ALERT_EVENT, storeDrive, storeVehicle } from '../../../test/storeDrive';
+import { OIL_ALERT_EVENT, storeDrive } from '../../../test/storeDrive';
+import { storeVehicle } from '../../../test/storeVehicle';
 
 const EMPTY_TEXT = 'No drives yet – tap Record on the dashboard.';
 
 function renderHistory(drives, options = {}) {
   return renderApp({
     url: '/history',
-    async prepare({ runtime }) {
-      await storeVehicle(runtime, { id: 'silvia', name: 'Silvia S15' });
+    async prepare({ runtime, services }) {
+      await storeVehicle({ runtime, services }, { id: 'silvia', name: 'Silvia S15' });
       for (const drive of drives) await storeDrive(runtime.database, drive);
     },
     ...options,
   });
 }
+
+const getRowCount = () => screen.UNSAFE_getByType(FlashList.type).props.data.length;
 
 describe('History', () => {
   it('leads from the empty state to the dashboard', async () => {
@@ -69,14 +72,14 @@ describe('History', () => {
   });
 
   it('loads the next 20 drives at the end of the list', async () => {
-    const { advanceTime } = await renderHistory(new Array(45).fill({}));
+    const { advanceTime } = await renderHistory(new Array(100).fill({}));
     await screen.findByText('Today');
+    const initialRowCount = getRowCount();
 
     fireEvent(screen.getByText('Today'), 'endReached');
     await advanceTime(0);
 
-    const rows = screen.UNSAFE_getByType(FlashList.type).props.data;
-    expect(rows.filter((row) => row !== 'Today')).toHaveLength(40);
+    expect(getRowCount() - initialRowCount).toBe(20);
   });
 
   it('deletes a drive after confirmation', async () => {
@@ -108,13 +111,15 @@ describe('History', () => {
   });
 
   it('offers to try again after a failed read', async () => {
+    const listDrives = jest.fn().mockRejectedValue(new Error('I/O error'));
     const { user } = await renderApp({
       url: '/history',
-      prepare: ({ runtime }) =>
-        jest.spyOn(runtime.driveRepository, 'listDrives').mockRejectedValueOnce(new Error('I/O error')),
+      prepare: ({ runtime }) => Object.assign(runtime.driveRepository, { listDrives }),
     });
+    await screen.findByText("Couldn't read your drives");
 
-    await user.press(await screen.findByRole('button', { name: 'Try again' }));
+    listDrives.mockResolvedValue([]);
+    await user.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
   });

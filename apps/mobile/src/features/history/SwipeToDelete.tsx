@@ -1,4 +1,5 @@
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
+import { useRecyclingState } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,7 +12,8 @@ import { Touchable } from '../../ui/Touchable';
 interface SwipeToDeleteProps {
   item: { id: string; name: string };
   onDelete: () => void;
-  children: ReactNode;
+  /** `isSwiped` holds from the start of a drag until the row has closed, so that a release is not taken for a tap. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps): ReactNode {
@@ -19,6 +21,7 @@ export function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps):
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // FlashList reuses this view for another item, which must not appear swiped open.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [item.id]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [item.id]);
 
   function handleDelete(): void {
@@ -30,6 +33,8 @@ export function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps):
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.container}
       renderRightActions={() => (
@@ -41,7 +46,7 @@ export function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps):
         </Touchable>
       )}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

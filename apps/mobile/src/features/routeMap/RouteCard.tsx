@@ -37,17 +37,19 @@ export function RouteCard({ height = 150, ...routeProps }: RouteCardProps): Reac
 
   const viewProps = { ...routeProps, isMapAvailable: isOnline && !hasMapFailed, onLoadError };
   return (
-    <Card style={[styles.card, { height }]}>
-      <RouteView {...viewProps} canPanAndZoom={false} />
-      {viewProps.isMapAvailable ? (
-        <Touchable aria-label="Enlarge route" onPress={openFullScreen} style={styles.enlargeButton}>
-          <View style={styles.enlargeIcon}>
-            <Icon icon={Maximize2} size={14} />
-          </View>
-        </Touchable>
-      ) : (
-        <CoordinateExcerpt route={routeProps.route} onPress={openFullScreen} />
-      )}
+    <>
+      <Card style={[styles.card, { height }]}>
+        <RouteView {...viewProps} canPanAndZoom={false} />
+        {viewProps.isMapAvailable ? (
+          <Touchable aria-label="Enlarge route" onPress={openFullScreen} style={styles.enlargeButton}>
+            <View style={styles.enlargeIcon}>
+              <Icon icon={Maximize2} size={14} />
+            </View>
+          </Touchable>
+        ) : (
+          <CoordinateExcerpt route={routeProps.route} onPress={openFullScreen} />
+        )}
+      </Card>{' '}
       {isFullScreen && (
         <FullScreenRoute
           {...viewProps}
@@ -55,7 +57,7 @@ export function RouteCard({ height = 150, ...routeProps }: RouteCardProps): Reac
           onClose={() => setIsFullScreen(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
 

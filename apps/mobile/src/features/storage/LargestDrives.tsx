@@ -1,6 +1,4 @@
-import { getDurationMs } from '@engine-telemetry/core/drives/sampleTiming';
-import { formatDate } from '@engine-telemetry/core/format/dates';
-import { formatDuration } from '@engine-telemetry/core/format/durations';
+import { formatDayAndTime } from '@engine-telemetry/core/format/dates';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,16 +19,12 @@ function LargestDriveRow({ drive }: { drive: StoredDrive }): ReactNode {
   const { clock } = useServices();
   const canRemoveFromPhone = useCanRemoveFromPhone();
   const [sheet, setSheet] = useState<'remove' | 'delete' | null>(null);
-  const details = [
-    formatDate(drive.startedAt, clock.getEpochMs()),
-    formatDuration(getDurationMs(drive.sampleCount)),
-  ];
   return (
     <View style={styles.row}>
       <View style={styles.drive}>
         <ListRow
           label={drive.name}
-          description={details.join(' · ')}
+          description={formatDayAndTime(drive.startedAt, clock.getEpochMs())}
           value={formatByteCount(drive.storedByteCount)}
           onPress={() => router.push(`/drives/${drive.id}`)}
         />

@@ -1,0 +1,11 @@
+import { createSyncActions, OWNER_CREDENTIALS } from './syncPhone';
+
+/** Signs the owner in, stores a drive and uploads it. It can be `renderApp`'s `prepare`. */
+export async function storeSyncedDrive(app) {
+  const { signIn, storeDrive, waitForSync } = createSyncActions(app);
+  app.services.fakeServer.createAccount(OWNER_CREDENTIALS);
+  await signIn();
+  const driveId = await storeDrive();
+  await waitForSync();
+  return driveId;
+}
