@@ -16,3 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // React Native defines `self` at start-up and its jest preset does not. echarts reads it to detect its environment.
 Object.assign(globalThis, { self: globalThis });
+
+// Metro resolves this entry point to its source. In the CommonJS build, Babel does not recognize the gesture
+// callbacks as worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
