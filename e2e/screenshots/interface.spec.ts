@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 
-const LONG_INTERFACE_NAME = 'EMULOGGER behind the passenger footwell 2';
+const LONG_INTERFACE_NAME = 'EMULOGGER under the passenger footwell 2';
 
 test.beforeEach(({ phone }) => phone.launchApp());
 

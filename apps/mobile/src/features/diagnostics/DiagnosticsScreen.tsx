@@ -37,7 +37,9 @@ export function DiagnosticsScreen(): ReactNode {
         {state.hasNotifications && <FrameRateGraph frameRates={state.frameRates} />}
         <View style={styles.statistics}>
           <Statistic label="Frames/s" value={formatInteger(state.framesPerSecond)} />
-          <Statistic label="Decode errors" value={formatInteger(state.decodeErrorCount)} />
+          <View style={styles.wideStatistic}>
+            <Statistic label="Decode errors" value={formatInteger(state.decodeErrorCount)} />
+          </View>
           <Statistic label="Reconnects" value={formatInteger(state.reconnectCount)} />
         </View>
       </Card>
@@ -75,4 +77,5 @@ export function DiagnosticsScreen(): ReactNode {
 const styles = StyleSheet.create({
   statusCard: { gap: 12 },
   statistics: { flexDirection: 'row' },
+  wideStatistic: { flex: 1.35, flexDirection: 'row' },
 });
