@@ -13,7 +13,7 @@ export function ShareLinkSheet({ drive, onClose }: { drive: StoredDrive; onClose
   const isShareable = drive.hasOnlineCopy && drive.ownerId === activeUserId;
   const message = isShareable
     ? 'Anyone with the link can view it. No account needed.'
-    : 'A link opens the online copy of a drive.';
+    : 'You can create a link once this drive has synced.';
   return (
     <Sheet title="Share this drive" message={message} onClose={onClose}>
       <ParkedOnly>

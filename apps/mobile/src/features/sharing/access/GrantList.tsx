@@ -76,11 +76,7 @@ export function GrantList({ vehicle }: { vehicle: Vehicle }): ReactNode {
         </Section>
       )}
       {grantToRevoke && (
-        <RevokeGrantSheet
-          grant={grantToRevoke}
-          vehicleName={vehicle.name}
-          onClose={() => setGrantToRevoke(null)}
-        />
+        <RevokeGrantSheet grant={grantToRevoke} vehicle={vehicle} onClose={() => setGrantToRevoke(null)} />
       )}
     </>
   );

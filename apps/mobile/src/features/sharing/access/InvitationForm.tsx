@@ -1,7 +1,7 @@
 import { grantRequestSchema, type GrantRequest } from '@engine-telemetry/core/api/sharingEndpoints';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -28,6 +28,11 @@ export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode 
     resolver: valibotResolver(grantRequestSchema),
   });
 
+  // A reset inside the submit handler would leave the form marked as submitted, and so validating each keystroke.
+  useEffect(() => {
+    if (formState.isSubmitSuccessful) reset();
+  }, [formState.isSubmitSuccessful, reset]);
+
   async function sendInvitation(request: GrantRequest): Promise<void> {
     try {
       showGrant(
@@ -36,7 +41,6 @@ export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode 
         ),
       );
       showToast({ message: 'Invitation sent', icon: Check });
-      reset();
       Keyboard.dismiss();
     } catch (error) {
       const field = isFieldError(error, 'email') ? 'email' : 'root';

@@ -1,4 +1,5 @@
 import type { Grant } from '@engine-telemetry/core/api/sharingEndpoints';
+import type { Vehicle } from '@engine-telemetry/core/vehicles/vehicle';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -10,14 +11,14 @@ import { useShowGrant } from './useGrants';
 
 interface RevokeGrantSheetProps {
   grant: Grant;
-  vehicleName: string;
+  vehicle: Vehicle;
   onClose: () => void;
 }
 
-export function RevokeGrantSheet({ grant, vehicleName, onClose }: RevokeGrantSheetProps): ReactNode {
+export function RevokeGrantSheet({ grant, vehicle, onClose }: RevokeGrantSheetProps): ReactNode {
   const { accountSession } = useRuntime();
   const { sharingApi } = useServices();
-  const showGrant = useShowGrant(grant.vehicleId);
+  const showGrant = useShowGrant(vehicle.id);
   const revocation = useMutation({
     mutationFn: () =>
       accountSession.sendAuthenticated((sessionToken) => sharingApi.revokeGrant(sessionToken, grant.id)),
@@ -30,7 +31,7 @@ export function RevokeGrantSheet({ grant, vehicleName, onClose }: RevokeGrantShe
   return (
     <ConfirmSheet
       title="Revoke access?"
-      message={`${grant.granteeEmail} will no longer see ${vehicleName} or its drives. You can invite them again later.`}
+      message={`${grant.granteeEmail} will no longer see ${vehicle.name} or its drives. You can invite them again later.`}
       confirmLabel="Revoke access"
       isPending={revocation.isPending}
       errorMessage={

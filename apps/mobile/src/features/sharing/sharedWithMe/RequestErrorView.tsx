@@ -5,7 +5,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 
 import { StateView } from '../../../ui/StateView';
-import { getRefusalText, getRetryAdvice } from '../../account/describeRequestError';
+import { getErrorAdvice } from '../../account/describeRequestError';
 import { SignInRequiredView } from '../SignInRequiredView';
 
 interface RequestErrorViewProps {
@@ -39,7 +39,7 @@ export function RequestErrorView({ title, error, onRetry }: RequestErrorViewProp
       icon={CloudOff}
       iconColor="warning"
       title={title}
-      message={getRefusalText(error) ?? getRetryAdvice(error)}
+      message={getErrorAdvice(error)}
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

@@ -75,7 +75,7 @@ export function SharedHistoryScreen(): ReactNode {
           <StateView
             illustration={<EmptyHistoryIllustration />}
             title="No drives yet"
-            message="They appear here once the owner has synced them."
+            message="They appear here when the owner syncs."
             action={{ label: 'Check again', onPress: () => refresh.mutate() }}
           />
         }

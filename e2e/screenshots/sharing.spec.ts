@@ -1,0 +1,171 @@
+import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
+import { generateDrive } from '@engine-telemetry/core/dev/generateDrive';
+import { expect, mergeTests } from '@playwright/test';
+
+import { buildDriveUpload } from '../../apps/server/dev/buildDriveUpload';
+import { launchSignedInPhone } from '../support/launchSignedInPhone';
+import { phoneTest } from '../support/phoneTest';
+import { serverTest } from '../support/serverTest';
+
+const HOUR_MS = 3_600_000;
+const LONG_EMAIL = 'service.department@northamptonshire-performance.example.com';
+
+const test = mergeTests(phoneTest, serverTest).extend({
+  vehicle: async ({ owner, hasLongContent }, provideFixture) => {
+    await provideFixture(
+      await owner.uploadVehicle({
+        name: hasLongContent ? 'Silvia S15 Spec-R time attack, new turbo' : 'Silvia S15',
+      }),
+    );
+  },
+
+  /** Captures the screen once it shows `text`. */
+  captureState: async ({ page, captureScreen }, provideFixture) => {
+    await provideFixture(async (name, text) => {
+      await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+      await captureScreen(name);
+    });
+  },
+});
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const setOnline = (phone, isOnline) =>
+  phone.runInApp(({ services }, value) => services.networkMonitor.setOnline(value), isOnline);
+
+test('vehicle access', async ({
+  page,
+  phone,
+  server,
+  owner,
+  mechanic,
+  vehicle,
+  hasLongContent,
+  captureState,
+}) => {
+  await launchSignedInPhone(phone, server, owner);
+  await phone.openRoute(`/vehicles/${vehicle.id}/access`);
+  await captureState('access-empty', 'Only you');
+
+  await owner.grantAccess(vehicle.id, mechanic, true);
+  await owner.inviteGrantee(vehicle.id, hasLongContent ? LONG_EMAIL : 'garage@example.com');
+  await setOnline(phone, false);
+  await page.getByLabel('Their e-mail').fill(mechanic.user.email);
+  await pressButton(page, 'Send invitation');
+  await captureState('access-offline', "Can't send the invitation");
+
+  await setOnline(phone, true);
+  await pressButton(page, 'Send invitation');
+  await captureState('access-field-error', 'This person already has access.');
+  await captureState('access-list', 'Invited today');
+
+  await pressButton(page, 'Revoke mechanic@example.com');
+  await captureState('access-revoke', 'Revoke access?');
+  await pressButton(page, 'Revoke access');
+  await captureState('access-revoked', 'Access revoked');
+});
+
+test('vehicle access before the vehicle has synced', async ({
+  page,
+  phone,
+  server,
+  owner,
+  vehicle,
+  captureState,
+}) => {
+  const localVehicle = { ...vehicle, id: crypto.randomUUID(), ownerId: owner.user.id };
+  await launchSignedInPhone(phone, server, owner);
+  await setOnline(phone, false);
+  await phone.runInApp(async ({ runtime }, newVehicle) => {
+    await runtime.preferences.updatePreferences({ syncEnabled: false });
+    await runtime.vehicleRepository.createVehicle(newVehicle);
+  }, localVehicle);
+
+  await phone.openRoute(`/vehicles/${localVehicle.id}/access`);
+  await captureState('access-sync-off', 'Sync is off');
+  await pressButton(page, 'Turn on sync');
+  await pressButton(page, 'Sync now');
+  await captureState('access-not-synced', 'It could not be uploaded.');
+  await phone.runInApp(({ runtime }) => runtime.accountSession.signOut());
+  await captureState('access-signed-out', 'You are signed out');
+});
+
+test('share link sheet', async ({ page, phone, server, owner, vehicle, captureState }) => {
+  await launchSignedInPhone(phone, server, owner);
+  await setOnline(phone, false);
+  const driveOptions = { name: 'Track session 3', durationMs: 240_000, vehicleId: vehicle.id };
+  const driveId = await phone.runInApp(
+    ({ storeGeneratedDrive }, options) => storeGeneratedDrive(options),
+    driveOptions,
+  );
+  await phone.openRoute(`/drives/${driveId}`);
+  await pressButton(page, 'Share');
+  await captureState('share-not-synced', 'Waiting to upload');
+
+  await setOnline(phone, true);
+  await captureState('share-no-links', 'This drive has no active links.');
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await page.getByRole('switch', { name: 'Include route' }).click();
+  await pressButton(page, 'Create link');
+  await captureState('share-created', 'Your link is ready');
+  await pressButton(page, 'New link');
+  await captureState('share-active-links', 'with route');
+
+  await setOnline(phone, false);
+  await pressButton(page, 'Revoke link:');
+  await pressButton(page, 'Revoke link');
+  await captureState('share-revoke-offline', 'The link may still work.');
+});
+
+test('shared with me', async ({
+  page,
+  phone,
+  server,
+  owner,
+  mechanic,
+  vehicle,
+  hasLongContent,
+  captureState,
+}) => {
+  await launchSignedInPhone(phone, server, mechanic);
+  await setOnline(phone, false);
+  await phone.openRoute('/vehicles/shared');
+  await captureState('shared-offline', "Can't load shared vehicles");
+  await setOnline(phone, true);
+  await captureState('shared-empty', 'Nothing is shared with you');
+
+  for (const seed of [1, 2, 3]) {
+    const { chunks, startedAt } = generateDrive({
+      seed,
+      durationMs: 240_000,
+      startedAt: Date.now() - seed ** 3 * HOUR_MS,
+    });
+    await owner.uploadDrive(
+      await buildDriveUpload({ chunks, startedAt, name: `Track session ${4 - seed}`, vehicleId: vehicle.id }),
+    );
+  }
+  const grant = await owner.inviteGrantee(vehicle.id, mechanic.user.email);
+  const otherOwner = await server.createAccount(hasLongContent ? LONG_EMAIL : 'sam@example.com');
+  const otherVehicle = await otherOwner.uploadVehicle({
+    name: 'Track MX-5',
+    make: 'Mazda',
+    model: 'MX-5',
+    year: 1994,
+  });
+  await otherOwner.inviteGrantee(otherVehicle.id, mechanic.user.email, true);
+  await pressButton(page, 'Check again');
+  await captureState('shared-vehicles', 'Silvia S15');
+
+  await pressButton(page, 'Track MX-5');
+  await captureState('shared-history-empty', 'They appear here');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Silvia S15');
+  await captureState('shared-history', 'Track session 3');
+  await pressButton(page, 'Track session 3');
+  await expect(page.getByText('Route not shared')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await captureState('shared-drive', 'Route not shared');
+
+  await owner.sendRequest(sharingEndpoints.revokeGrant, { params: { grantId: grant.id } });
+  await pressButton(page, 'Back');
+  await captureState('shared-revoked', 'No longer shared with you');
+});
