@@ -18,6 +18,18 @@ describe('findNearestRouteSample', () => {
     expect(findNearestRouteSample(route, { lat: 0.001, lon })?.sampleIndex).toBe(sampleIndex);
   });
 
+  it('stays in the lap of the cursor when another lap is 5 m nearer', () => {
+    const secondLap = route[0].map((point) => ({
+      ...point,
+      sampleIndex: point.sampleIndex + 900,
+      lat: -0.000045,
+    }));
+
+    expect(findNearestRouteSample([route[0], secondLap], { lat: 0.001, lon: 0.005 }, 1000)?.sampleIndex).toBe(
+      950,
+    );
+  });
+
   it('returns null for an empty route', () => {
     expect(findNearestRouteSample([], { lat: 0, lon: 0 })).toBeNull();
   });

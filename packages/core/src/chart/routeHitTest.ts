@@ -2,6 +2,10 @@ import type { Coordinate, Route, RoutePoint } from '../drives/route';
 import { clampValue } from '../format/numbers';
 import { getDistanceMetres, interpolateCoordinate, toLocalPoint } from './routeGeometry';
 
+// Time away from the cursor counts as distance, up to the width of a track plus the GPS error.
+const PENALTY_METRES_PER_SAMPLE = 0.02;
+const MAX_PENALTY_METRES = 20;
+
 export interface RouteSample {
   sampleIndex: number;
   coordinate: Coordinate;
@@ -19,17 +23,26 @@ function projectOntoEdge(target: Coordinate, from: RoutePoint, to: RoutePoint): 
   };
 }
 
-/** Returns the position on `route` that is nearest to `target`, between points too. Null for an empty route. */
-export function findNearestRouteSample(route: Route, target: Coordinate): RouteSample | null {
+/**
+ * Returns the position on `route` that is nearest to `target`, between points too. Null for an empty route.
+ * Where laps overlap, it stays in the lap of `cursorSampleIndex`.
+ */
+export function findNearestRouteSample(
+  route: Route,
+  target: Coordinate,
+  cursorSampleIndex = 0,
+): RouteSample | null {
   let nearestSample: RouteSample | null = null;
-  let minDistanceMetres = Infinity;
+  let minCostMetres = Infinity;
   for (const segment of route) {
     for (const [index, point] of segment.entries()) {
       const sample = projectOntoEdge(target, point, segment[index + 1] ?? point);
-      const distanceMetres = getDistanceMetres(target, sample.coordinate);
-      if (distanceMetres < minDistanceMetres) {
+      const timePenaltyMetres = Math.abs(sample.sampleIndex - cursorSampleIndex) * PENALTY_METRES_PER_SAMPLE;
+      const costMetres =
+        getDistanceMetres(target, sample.coordinate) + Math.min(timePenaltyMetres, MAX_PENALTY_METRES);
+      if (costMetres < minCostMetres) {
         nearestSample = sample;
-        minDistanceMetres = distanceMetres;
+        minCostMetres = costMetres;
       }
     }
   }

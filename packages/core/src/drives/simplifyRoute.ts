@@ -7,6 +7,9 @@ import type { YieldToEventLoop } from './yieldToEventLoop';
 const INITIAL_TOLERANCE_METRES = 1;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 
+/** Beyond this, sharing the points among all laps of a circuit would visibly cut its corners. */
+const MAX_FIX_COUNT_WITH_ALL_LAPS = 2 * MAX_ROUTE_POINT_COUNT;
+
 // The ends of segments and sections survive any tolerance. These limits keep them within MAX_ROUTE_POINT_COUNT.
 const MAX_SEGMENT_COUNT = 500;
 const SECTION_COUNT = 400;
@@ -41,7 +44,10 @@ function simplifySegment(
 export async function simplifyRoute(fullRoute: Route, yieldToEventLoop: YieldToEventLoop): Promise<Route> {
   const origin = fullRoute[0]?.[0];
   if (origin === undefined) return [];
-  const segments = selectLongestSegments(fullRoute).map((segment) =>
+  const distinctRoute =
+    fullRoute.flat().length > MAX_FIX_COUNT_WITH_ALL_LAPS ? omitRepeatedLaps(fullRoute) : fullRoute;
+  await yieldToEventLoop();
+  const segments = selectLongestSegments(distinctRoute).map((segment) =>
     segment.map((fix) => {
       const { x, y } = toLocalPoint(fix, origin);
       return { x, y, fix };

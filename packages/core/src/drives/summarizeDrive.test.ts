@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
+import { generateDrive } from '../../dev/generateDrive';
 import {
   type Columns,
   countSamples,
@@ -11,6 +12,7 @@ import {
   yieldImmediately,
 } from '../../test/sampleColumns';
 import type { AlertEvent } from '../alerts/alertEvent';
+import { getEdges } from '../chart/routeGeometry';
 import { driveOverviewSchema } from './driveOverview';
 import { driveSummarySchema } from './driveSummary';
 import { COLUMN_KEYS } from './sampleChunk';
@@ -163,6 +165,35 @@ describe('overview', () => {
       );
     },
   );
+
+  it('cuts no corner of a circuit after 4 h of laps', async () => {
+    const { overview } = await summarizeColumns(createLaps(144_000));
+
+    const edgeSampleCounts = overview.route
+      .flatMap(getEdges)
+      .map(([from, to]) => to.sampleIndex - from.sampleIndex);
+    expect(Math.max(...edgeSampleCounts)).toBeLessThanOrEqual(30);
+  });
+
+  it('keeps 4 h of road in one segment from start to end', async () => {
+    const lat = createColumn(144_000, (index) => (index % 10 === 0 ? index / 50_000 : null));
+
+    const { overview } = await summarizeColumns({ lat, lon: lat });
+
+    expect(overview.route.map((segment) => [segment[0]?.sampleIndex, segment.at(-1)?.sampleIndex])).toEqual([
+      [0, 143_990],
+    ]);
+  });
+
+  it("finds the simulator's 300 ms oil pressure drop and no other dip", async () => {
+    const drive = generateDrive({ seed: 1, durationMs: 900_000, oilPressureDropStartMs: 760_000 });
+
+    const { overview } = await summarizeDrive({ ...drive, yieldToEventLoop: yieldImmediately });
+
+    expect(overview.highlights.filter(({ kind }) => kind === 'oilPressureDip')).toMatchObject([
+      { startMs: 760_000, endMs: 760_300 },
+    ]);
+  });
 
   it('takes the speed of every route point from GPS without a speed channel', async () => {
     const { overview } = await summarizeColumns(createLaps(21));

@@ -15,7 +15,7 @@ import { CoordinateExcerpt } from './CoordinateList';
 import { FullScreenRoute } from './FullScreenRoute';
 import { RouteView, type RouteViewProps } from './RouteView';
 
-interface RouteCardProps extends Pick<RouteViewProps, 'route' | 'markerCoordinate' | 'onSelectSample'> {
+interface RouteCardProps extends Omit<RouteViewProps, 'isMapAvailable' | 'onLoadError'> {
   height?: number;
 }
 

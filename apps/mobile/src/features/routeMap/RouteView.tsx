@@ -11,6 +11,7 @@ export interface RouteViewProps {
   route: Route;
   /** The position at the chart's cursor. */
   markerCoordinate: Coordinate | null;
+  cursorSampleIndex?: number;
   onSelectSample: (sampleIndex: number) => void;
   isMapAvailable: boolean;
   onLoadError: () => void;
@@ -20,13 +21,14 @@ export interface RouteViewProps {
 export function RouteView({
   route,
   markerCoordinate,
+  cursorSampleIndex,
   onSelectSample,
   isMapAvailable,
   onLoadError,
   canPanAndZoom,
 }: RouteViewProps & { canPanAndZoom: boolean }): ReactNode {
   function selectNearestSample(coordinate: Coordinate): void {
-    const sample = findNearestRouteSample(route, coordinate);
+    const sample = findNearestRouteSample(route, coordinate, cursorSampleIndex);
     if (sample !== null) onSelectSample(sample.sampleIndex);
   }
 
