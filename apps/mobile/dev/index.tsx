@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createExpoFileExporter } from '../src/adapters/expoFileExporter';
 import { openExpoSqlDatabase } from '../src/adapters/expoSqlDatabase';
@@ -41,10 +42,10 @@ const services = {
 function DevTools({ children }: { children: ReactNode }): ReactNode {
   useDevHandle(services);
   return (
-    <>
+    <SafeAreaProvider>
       {children}
       {DEV_OPTIONS.hasControlsButton && <SimulatorControls services={services} />}
-    </>
+    </SafeAreaProvider>
   );
 }
 
