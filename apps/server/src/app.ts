@@ -62,9 +62,14 @@ export async function createApp({ logStream, ...dependencies }: AppOptions): Pro
   addShareLinkRoutes(router, dependencies);
   await registerPageRoutes(app, dependencies, findRequestUser);
 
-  app.get('/health', { logLevel: 'warn' }, async () => {
-    await sql`SELECT 1`.execute(database);
-    return { status: 'ok' };
+  app.get('/health', { logLevel: 'warn' }, async (request, reply) => {
+    try {
+      await sql`SELECT 1`.execute(database);
+      return { status: 'ok' };
+    } catch (error) {
+      request.log.error({ err: error }, 'Health check failed');
+      return reply.status(503).send({ status: 'unavailable' });
+    }
   });
 
   return app;

@@ -36,6 +36,7 @@ it.each([
   ['PUBLIC_URL', 'https://example.com/app', 'must be an origin without a path, such as https://example.com'],
   ['PORT', '70000', 'must be an integer from 0 to 65535'],
   ['PORT', 'http', 'must be an integer from 0 to 65535'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8, localhost', 'must list IP addresses, CIDR ranges or "loopback"'],
   ['LOG_LEVEL', 'loud', 'must be one of fatal, error, warn, info, debug, trace, silent'],
 ])('rejects %s=%s without quoting the value', (name, value, requirement) => {
   expect(() => readProductionConfig({ ...ENVIRONMENT, [name]: value })).toThrow(

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 
 import type { MapTiles } from '@engine-telemetry/core/api/pageData';
@@ -51,6 +52,12 @@ function createIntegerSchema(min: number, max: number): v.GenericSchema<string, 
   );
 }
 
+function isProxyList(input: string): boolean {
+  return input
+    .split(/\s*,\s*/)
+    .every((entry) => entry === 'loopback' || isIP(entry.replace(/\/\d+$/, '')) !== 0);
+}
+
 const httpUrlSchema = createUrlSchema(['https', 'http']);
 
 const serverEntries = {
@@ -67,7 +74,9 @@ const serverEntries = {
     ),
     v.transform((url) => url.origin),
   ),
-  TRUSTED_PROXIES: v.optional(v.string()),
+  TRUSTED_PROXIES: v.optional(
+    v.pipe(v.string(), v.check(isProxyList, 'must list IP addresses, CIDR ranges or "loopback"')),
+  ),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
   // src/ and dist/ are at the same depth, so the default holds for the source and for the build.
   WEB_DIRECTORY: v.optional(v.string(), path.join(__dirname, '../../web/dist')),

@@ -5,7 +5,7 @@ import type { TestServer } from './startTestServer';
 import type { TestAccount } from './testAccount';
 import { buildAlertEvent, buildTestDrive } from './testData';
 
-export interface OwnerFixture extends DriveUpload {
+interface OwnerFixture extends DriveUpload {
   owner: TestAccount;
   vehicle: Vehicle;
   /** The path parameters of the vehicle's and the drive's endpoints. */

@@ -19,8 +19,8 @@ const VEHICLE = buildVehicle();
 const VEHICLE_PATH = `/api/vehicles/${VEHICLE.id}`;
 
 function sendBody(method: 'put' | 'post', path: string, body: string | Buffer): supertest.Test {
-  return supertest(server.url)
-    [method](path)
+  const client = supertest(server.url);
+  return client[method](path)
     .auth(owner.token, { type: 'bearer' })
     .type('json')
     .serialize((value) => value)

@@ -66,8 +66,8 @@ it.each([
   const { token, url } = await owner.createShareLink(drive.id);
   const previousLineCount = server.logLines.length;
 
-  await supertest(server.url)
-    [method](path.replace(':token', token))
+  const client = supertest(server.url);
+  await client[method](path.replace(':token', token))
     .auth(owner.token, { type: 'bearer' })
     .set('Referer', url);
 

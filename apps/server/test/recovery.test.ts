@@ -40,10 +40,6 @@ async function waitUntilRequestBlocks(): Promise<void> {
 }
 
 describe('without PostgreSQL', () => {
-  async function disconnectDatabase(): Promise<void> {
-    await administrator.query(`SELECT pg_terminate_backend(pid, 10000) ${FROM_CONNECTIONS}`, [databaseName]);
-  }
-
   it('answers 503 with Retry-After when the connection ends during a transaction', async () => {
     const owner = await server.createAccount();
     const unlockVehicles = await lockVehicles();
@@ -58,11 +54,14 @@ describe('without PostgreSQL', () => {
     expect(await result).toMatchObject({ status: 503, retryAfterMs: 5_000 });
   });
 
-  it('recovers after losing every connection', async () => {
-    await server.createAccount();
+  it('fails the health check, and recovers without a restart', async () => {
+    await administrator.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`);
+    await administrator.query(`SELECT pg_terminate_backend(pid, 10000) ${FROM_CONNECTIONS}`, [databaseName]);
+    const responseDuringOutage = await supertest(server.url).get('/health');
 
-    await disconnectDatabase();
+    await administrator.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`);
 
+    expect(responseDuringOutage.status).toBe(503);
     expect(await supertest(server.url).get('/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
   });
 });

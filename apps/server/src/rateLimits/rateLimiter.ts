@@ -18,7 +18,7 @@ const RATE_LIMITS = {
 
 type RateLimitName = keyof typeof RATE_LIMITS;
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one request of `subject`, and throws a 429 error when that exceeds the limit. */
   countRequest: (name: RateLimitName, subject: string) => Promise<void>;
   /** Takes back one counted request. Counting first keeps concurrent requests within the limit. */

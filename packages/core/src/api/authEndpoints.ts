@@ -23,26 +23,26 @@ export const emailSchema = v.pipe(
   v.regex(/@.+\../, EMAIL_MESSAGE),
 );
 
-export const newPasswordSchema = v.pipe(
+const newPasswordSchema = v.pipe(
   v.string(),
   v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
   v.maxLength(MAX_PASSWORD_LENGTH, MAX_PASSWORD_MESSAGE),
 );
 
-export const currentPasswordSchema = v.pipe(
+const currentPasswordSchema = v.pipe(
   v.string(),
   v.nonEmpty('Enter your password.'),
   v.maxLength(MAX_PASSWORD_LENGTH, MAX_PASSWORD_MESSAGE),
 );
 
 /** Accepts a code pasted with spaces or a hyphen. */
-export const codeSchema = v.pipe(
+const codeSchema = v.pipe(
   v.string(),
   v.transform((input) => input.replace(/[\s-]/g, '')),
   v.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code from the e-mail.`),
 );
 
-export const codeRequestSchema = v.object({ email: emailSchema });
+const codeRequestSchema = v.object({ email: emailSchema });
 export const credentialsSchema = v.object({ email: emailSchema, password: currentPasswordSchema });
 export const codeConfirmationSchema = v.object({
   email: emailSchema,
@@ -52,7 +52,7 @@ export const codeConfirmationSchema = v.object({
 export const accountDeletionSchema = v.object({ password: currentPasswordSchema });
 
 export const userSchema = v.object({ id: idSchema, email: v.string() });
-export const sessionSchema = v.object({ user: userSchema, token: v.string() });
+const sessionSchema = v.object({ user: userSchema, token: v.string() });
 const accountSchema = v.object({ user: userSchema });
 
 export type Credentials = v.InferOutput<typeof credentialsSchema>;
