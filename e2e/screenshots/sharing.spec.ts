@@ -28,20 +28,11 @@ const test = mergeTests(phoneTest, serverTest).extend({
   },
 });
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const pressButton = (phone, name) => phone.page.getByRole('button', { name }).first().click();
 const setOnline = (phone, isOnline) =>
   phone.runInApp(({ services }, value) => services.networkMonitor.setOnline(value), isOnline);
 
-test('vehicle access', async ({
-  page,
-  phone,
-  server,
-  owner,
-  mechanic,
-  vehicle,
-  hasLongContent,
-  captureState,
-}) => {
+test('vehicle access', async ({ phone, server, owner, mechanic, vehicle, hasLongContent, captureState }) => {
   await launchSignedInPhone(phone, server, owner);
   await phone.openRoute(`/vehicles/${vehicle.id}/access`);
   await captureState('access-empty', 'Only you');
@@ -49,23 +40,22 @@ test('vehicle access', async ({
   await owner.grantAccess(vehicle.id, mechanic, true);
   await owner.inviteGrantee(vehicle.id, hasLongContent ? LONG_EMAIL : 'garage@example.com');
   await setOnline(phone, false);
-  await page.getByLabel('Their e-mail').fill(mechanic.user.email);
-  await pressButton(page, 'Send invitation');
+  await phone.page.getByLabel('Their e-mail').fill(mechanic.user.email);
+  await pressButton(phone, 'Send invitation');
   await captureState('access-offline', "Can't send the invitation");
 
   await setOnline(phone, true);
-  await pressButton(page, 'Send invitation');
+  await pressButton(phone, 'Send invitation');
   await captureState('access-field-error', 'This person already has access.');
   await captureState('access-list', 'Invited today');
 
-  await pressButton(page, 'Revoke mechanic@example.com');
+  await pressButton(phone, 'Revoke mechanic@example.com');
   await captureState('access-revoke', 'Revoke access?');
-  await pressButton(page, 'Revoke access');
+  await pressButton(phone, 'Revoke access');
   await captureState('access-revoked', 'Access revoked');
 });
 
 test('vehicle access before the vehicle has synced', async ({
-  page,
   phone,
   server,
   owner,
@@ -82,14 +72,14 @@ test('vehicle access before the vehicle has synced', async ({
 
   await phone.openRoute(`/vehicles/${localVehicle.id}/access`);
   await captureState('access-sync-off', 'Sync is off');
-  await pressButton(page, 'Turn on sync');
-  await pressButton(page, 'Sync now');
+  await pressButton(phone, 'Turn on sync');
+  await pressButton(phone, 'Sync now');
   await captureState('access-not-synced', 'It could not be uploaded.');
   await phone.runInApp(({ runtime }) => runtime.accountSession.signOut());
   await captureState('access-signed-out', 'You are signed out');
 });
 
-test('share link sheet', async ({ page, phone, server, owner, vehicle, captureState }) => {
+test('share link sheet', async ({ phone, server, owner, vehicle, captureState }) => {
   await launchSignedInPhone(phone, server, owner);
   await setOnline(phone, false);
   const driveOptions = { name: 'Track session 3', durationMs: 240_000, vehicleId: vehicle.id };
@@ -98,34 +88,25 @@ test('share link sheet', async ({ page, phone, server, owner, vehicle, captureSt
     driveOptions,
   );
   await phone.openRoute(`/drives/${driveId}`);
-  await pressButton(page, 'Share');
+  await pressButton(phone, 'Share');
   await captureState('share-not-synced', 'Waiting to upload');
 
   await setOnline(phone, true);
   await captureState('share-no-links', 'This drive has no active links.');
-  await page.getByRole('radio', { name: '30 days' }).click();
-  await page.getByRole('switch', { name: 'Include route' }).click();
-  await pressButton(page, 'Create link');
+  await phone.page.getByRole('radio', { name: '30 days' }).click();
+  await phone.page.getByRole('switch', { name: 'Include route' }).click();
+  await pressButton(phone, 'Create link');
   await captureState('share-created', 'Your link is ready');
-  await pressButton(page, 'New link');
+  await pressButton(phone, 'New link');
   await captureState('share-active-links', 'with route');
 
   await setOnline(phone, false);
-  await pressButton(page, 'Revoke link:');
-  await pressButton(page, 'Revoke link');
+  await pressButton(phone, 'Revoke link:');
+  await pressButton(phone, 'Revoke link');
   await captureState('share-revoke-offline', 'The link may still work.');
 });
 
-test('shared with me', async ({
-  page,
-  phone,
-  server,
-  owner,
-  mechanic,
-  vehicle,
-  hasLongContent,
-  captureState,
-}) => {
+test('shared with me', async ({ phone, server, owner, mechanic, vehicle, hasLongContent, captureState }) => {
   await launchSignedInPhone(phone, server, mechanic);
   await setOnline(phone, false);
   await phone.openRoute('/vehicles/shared');
@@ -152,20 +133,20 @@ test('shared with me', async ({
     year: 1994,
   });
   await otherOwner.inviteGrantee(otherVehicle.id, mechanic.user.email, true);
-  await pressButton(page, 'Check again');
+  await pressButton(phone, 'Check again');
   await captureState('shared-vehicles', 'Silvia S15');
 
-  await pressButton(page, 'Track MX-5');
+  await pressButton(phone, 'Track MX-5');
   await captureState('shared-history-empty', 'They appear here');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Silvia S15');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Silvia S15');
   await captureState('shared-history', 'Track session 3');
-  await pressButton(page, 'Track session 3');
-  await expect(page.getByText('Route not shared')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await pressButton(phone, 'Track session 3');
+  await expect(phone.page.getByText('Route not shared')).toBeVisible();
+  await phone.page.waitForLoadState('networkidle');
   await captureState('shared-drive', 'Route not shared');
 
   await owner.sendRequest(sharingEndpoints.revokeGrant, { params: { grantId: grant.id } });
-  await pressButton(page, 'Back');
+  await pressButton(phone, 'Back');
   await captureState('shared-revoked', 'No longer shared with you');
 });

@@ -13,7 +13,7 @@ export function ShareLinkSheet({ drive, onClose }: { drive: StoredDrive; onClose
   const isShareable = drive.hasOnlineCopy && drive.ownerId === activeUserId;
   const message = isShareable
     ? 'Anyone with the link can view it. No account needed.'
-    : 'You can create a link once this drive has synced.';
+    : 'Links need the online copy in your account.';
   return (
     <Sheet title="Share this drive" message={message} onClose={onClose}>
       <ParkedOnly>

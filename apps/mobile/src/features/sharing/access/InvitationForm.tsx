@@ -3,7 +3,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { useServices } from '../../../services/ServicesContext';
@@ -52,12 +52,14 @@ export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode 
   const requestErrorMessage = formState.errors.root?.message;
   return (
     <Card>
-      <AppText role="heading" variant="heading">
-        Invite someone
-      </AppText>
-      <AppText color="textSecondary">
-        They can view past and future drives of this car, and change nothing.
-      </AppText>
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="heading">
+          Invite someone
+        </AppText>
+        <AppText color="textSecondary">
+          They can view past and future drives of this car, and change nothing.
+        </AppText>
+      </View>
       <FormField
         control={control}
         name="email"
@@ -88,3 +90,5 @@ export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { gap: 2, paddingBottom: 8 } });
