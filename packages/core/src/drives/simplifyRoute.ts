@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 
 import { type Point, toLocalPoint } from '../chart/routeGeometry';
+import { omitRepeatedLaps } from './omitRepeatedLaps';
 import { MAX_ROUTE_POINT_COUNT, type Route, type RoutePoint } from './route';
 import type { YieldToEventLoop } from './yieldToEventLoop';
 
