@@ -126,6 +126,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-monochrome.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // expo-task-manager schedules persisted jobs, which Android refuses without RECEIVE_BOOT_COMPLETED.
+    permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.RECEIVE_BOOT_COMPLETED'],
     // The project template and the libraries' manifests declare these for functions that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
