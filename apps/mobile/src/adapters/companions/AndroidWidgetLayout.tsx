@@ -107,7 +107,8 @@ export function AndroidWidgetLayout({
         />
       </FlexWidget>
       <FlexWidget style={{ width: 'match_parent', flexDirection: 'row', justifyContent: 'space-between' }}>
-        {values.length === 0 && (
+        {/* `space-between` treats an array beside another child as a single child. */}
+        {values.length === 0 ? (
           <Label
             text={content.emptyText}
             fontFamily="Barlow_600SemiBold"
@@ -115,10 +116,9 @@ export function AndroidWidgetLayout({
             color={content.textColor}
             maxLines={2}
           />
+        ) : (
+          values.map((value) => <ValueColumn key={value.label} value={value} fontSize={fontSize} />)
         )}
-        {values.map((value) => (
-          <ValueColumn key={value.label} value={value} fontSize={fontSize} />
-        ))}
       </FlexWidget>
       <Label
         text={content.footer}

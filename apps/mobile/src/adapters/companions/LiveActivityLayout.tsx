@@ -193,7 +193,7 @@ export function LiveActivityLayout(
     ),
     compactLeading: renderBadge(variant.leadingBadge),
     compactTrailing: renderBadge(variant.trailingBadge),
-    minimal: renderBadge(variant.minimalBadge ?? variant.leadingBadge),
+    minimal: renderBadge(variant.minimalBadge),
     expandedBottom: renderPanel(0, 0),
   };
 }

@@ -88,6 +88,12 @@ describe('Live Activity', () => {
     expect(getText(sections[sectionName])).toBe(expectedText);
   });
 
+  it.each(['compactLeading', 'minimal'])('shows the warning icon for an alert in %s', (sectionName) => {
+    const nodes = listNodes(renderSections(OIL_ALERT)[sectionName]);
+
+    expect(nodes.map(({ props }) => props.systemName)).toContain('exclamationmark.triangle.fill');
+  });
+
   it('shows no value while Lost', () => {
     expect(getText(renderSections({ isLive: false }).banner)).toBe(
       `Silvia S15 Lost · reconnecting ${NO_VALUES}`,

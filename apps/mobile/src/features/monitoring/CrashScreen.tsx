@@ -1,6 +1,7 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -13,15 +14,18 @@ import { TextButton } from '../../ui/TextButton';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { reportError } = useServices();
   const { recorder } = useRuntime();
+  const isDashboard = usePathname() === '/';
   const isRecording = useStore(recorder.store, ({ status }) => status === 'recording');
 
   useEffect(() => {
     reportError('renderScreen', error);
   }, [error, reportError]);
 
-  function openDashboard(): void {
-    router.dismissTo('/');
-    void retry();
+  async function openDashboard(): Promise<void> {
+    // When a layout has failed, no navigator is mounted until the retry.
+    await retry();
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
   }
 
   return (
@@ -32,14 +36,20 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
         title="This screen stopped working"
         message={
           isRecording
-            ? 'Your drive is still being recorded, and alerts still work.'
+            ? 'Your drive is still being recorded, and alerts will reach you as usual.'
             : 'Your drives are safe, and alerts still work.'
         }
         action={{ label: 'Try again', onPress: () => void retry() }}
       >
-        <TextButton label="Go to dashboard" onPress={openDashboard} />
-        {isRecording && <TextButton label="Stop recording" onPress={() => void recorder.stopRecording()} />}
+        <View style={styles.secondaryActions}>
+          {!isDashboard && <TextButton label="Go to dashboard" onPress={() => void openDashboard()} />}
+          {isRecording && <TextButton label="Stop recording" onPress={() => void recorder.stopRecording()} />}
+        </View>
       </StateView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
+});

@@ -28,8 +28,7 @@ export interface LiveActivityVariant {
   messageValues?: StyledValue[];
   leadingBadge: IslandBadge;
   trailingBadge: IslandBadge;
-  /** Defaults to `leadingBadge`. */
-  minimalBadge?: IslandBadge;
+  minimalBadge: IslandBadge;
 }
 
 /** ActivityKit drops an update whose content exceeds 4 KB. */
@@ -77,6 +76,7 @@ function createAlertVariant(snapshot: CompanionSnapshot, alertText: string): Liv
     headerColor: COLORS.dangerFill,
     leadingBadge: iconBadge,
     trailingBadge: { ...badge, text: alertValue ? `${alertValue.text} ${alertValue.unit}` : 'Alert' },
+    minimalBadge: iconBadge,
   };
 }
 
@@ -99,6 +99,7 @@ function createEmptyVariant(
     messageValues: [],
     leadingBadge: iconBadge,
     trailingBadge: { ...badge, text: 'No data' },
+    minimalBadge: iconBadge,
   };
 }
 

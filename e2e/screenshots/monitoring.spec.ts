@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+
+import { phoneTest as test } from '../support/phoneTest';
+
+test('crashed screen', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp();
+  // Only a development bundle has this overlay.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
+  await phone.runInApp(({ services }) => {
+    services.metricsReporter = undefined;
+  });
+
+  await phone.openRoute('/settings');
+  await expect(page.getByText('Your drives are safe')).toBeVisible();
+  await captureScreen('crash');
+
+  await phone.runInApp(({ runtime }) => runtime.recorder.startRecording());
+  await expect(page.getByText('still being recorded')).toBeVisible();
+  await captureScreen('crash-recording');
+});
