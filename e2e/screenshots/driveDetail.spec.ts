@@ -57,14 +57,21 @@ test('drive detail', async ({ page, phone, captureScreen, hasLongContent }) => {
 });
 
 test('drive detail without a route or a problem', async ({ page, phone, captureScreen }) => {
-  await openPhoneDrive(
-    phone,
-    await storePhoneDrive(phone, { mode: 'road', durationMs: 375_000, hasRoute: false, isColdStart: true }),
-  );
+  const driveId = await storePhoneDrive(phone, {
+    mode: 'road',
+    durationMs: 375_000,
+    hasRoute: false,
+    isColdStart: true,
+  });
+  await openPhoneDrive(phone, driveId);
   await captureScreen('drive-detail-no-route');
 
   await page.getByText('No problems found').scrollIntoViewIfNeeded();
   await captureScreen('drive-detail-no-problems');
+
+  await phone.openRoute(`/drives/${driveId}/pulls`);
+  await expect(page.getByText('No pulls in this drive')).toBeVisible();
+  await captureScreen('compare-pulls-no-pulls');
 });
 
 test('drive detail without engine data', async ({ page, phone, captureScreen }) => {

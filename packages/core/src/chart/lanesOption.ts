@@ -19,7 +19,7 @@ import {
 import { getFractionAtTime, getFullViewport } from './viewport';
 
 const LINE_WIDTH = 1.4;
-const MIN_LINE_WIDTH = 0.6;
+const MIN_LINE_WIDTH = 0.75;
 /** A line that would cover more of its lane is drawn thinner, so that it does not merge into a block. */
 const MAX_LINE_COVERAGE = 0.1;
 /** echarts skips a shorter line, which would hide a few samples between two gaps. */

@@ -14,7 +14,7 @@ import {
 } from './plotOption';
 
 /** Each compared pull takes a slot, which gives it its number and the colour of one of these channels. */
-const SLOT_COLOR_KEYS: readonly ChannelKey[] = ['boost', 'oilTemp', 'afr', 'battery'];
+const SLOT_COLOR_KEYS: readonly ChannelKey[] = ['coolantTemp', 'oilTemp', 'speed', 'knockLevel'];
 
 export const MAX_COMPARED_PULL_COUNT = SLOT_COLOR_KEYS.length;
 

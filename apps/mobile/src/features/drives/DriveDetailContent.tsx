@@ -4,7 +4,7 @@ import {
   toggleLaneKey,
 } from '@engine-telemetry/core/chart/chartChannels';
 import { getViewportAround } from '@engine-telemetry/core/chart/viewport';
-import type { Highlight } from '@engine-telemetry/core/drives/highlights/highlight';
+import { isProblem, type Highlight } from '@engine-telemetry/core/drives/highlights/highlight';
 import type { ChunkReader } from '@engine-telemetry/core/drives/sampleChunk';
 import { SAMPLE_INTERVAL_MS } from '@engine-telemetry/core/drives/sampleTiming';
 import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
@@ -42,7 +42,7 @@ function getFocusIndex({ focusMs }: Highlight): number {
 
 /** Returns the sample of the most severe problem, or else the middle of the drive. */
 function getInitialCursorIndex({ drive, overview }: DriveDetail): number {
-  const highlight = overview.highlights.find(({ kind }) => kind !== 'dataGap' && kind !== 'fullThrottlePull');
+  const highlight = overview.highlights.find(isProblem);
   return highlight === undefined ? Math.floor(drive.sampleCount / 2) : getFocusIndex(highlight);
 }
 

@@ -9,7 +9,7 @@ import { TILE_HEIGHT } from './detailSizes';
 const MAX_VALUE_FONT_SIZE = 19;
 const UNIT_FONT_SIZE = 10;
 /** The mean width of a character, as a part of the font size. */
-const CHARACTER_WIDTH_EM = 0.5;
+const CHARACTER_WIDTH_EM = 0.57;
 const HORIZONTAL_INSET = 11;
 
 interface ValueTileProps {
@@ -19,6 +19,14 @@ interface ValueTileProps {
   width: number;
   hasLane: boolean;
   onToggle: (channelKey: ChannelKey) => void;
+}
+
+/** Returns the largest font size at which the value and its unit fit the tile. */
+function getValueFontSize(valueText: string, unitText: string, tileWidth: number): number {
+  const unitWidth = unitText.length * UNIT_FONT_SIZE * CHARACTER_WIDTH_EM;
+  const digitCount = valueText.replace('.', '').length;
+  const fittingSize = (tileWidth - HORIZONTAL_INSET - unitWidth) / (digitCount * CHARACTER_WIDTH_EM);
+  return Math.min(Math.floor(fittingSize), MAX_VALUE_FONT_SIZE);
 }
 
 /** One channel's value at the cursor, and the switch for its lane. */
@@ -33,11 +41,7 @@ export const ValueTile = memo(function ValueTile({
   const styles = useStyles();
   const { channelColors } = useTheme();
   const { label, shortLabel } = CHANNELS[channelKey];
-  const valueWidth = width - HORIZONTAL_INSET - (unitText.length + 1) * UNIT_FONT_SIZE * CHARACTER_WIDTH_EM;
-  const fontSize = Math.min(
-    Math.floor(valueWidth / valueText.length / CHARACTER_WIDTH_EM),
-    MAX_VALUE_FONT_SIZE,
-  );
+  const fontSize = getValueFontSize(valueText, unitText, width);
 
   return (
     <Touchable

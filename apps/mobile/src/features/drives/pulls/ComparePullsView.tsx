@@ -1,5 +1,4 @@
 import { createInitialSlots, togglePull, type DrivePull } from '@engine-telemetry/core/chart/pullSlots';
-import { clampValue } from '@engine-telemetry/core/format/numbers';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
@@ -11,58 +10,33 @@ import { BackHeader } from '../../../ui/ScreenHeader';
 import { Section } from '../../../ui/Section';
 import { StateView } from '../../../ui/StateView';
 import { useShowToast } from '../../../ui/Toast';
-import { Panes } from '../Panes';
-import { usePaneLayout } from '../usePaneLayout';
 import { OtherDrives } from './OtherDrives';
-import { PullChartCard } from './PullChartCard';
+import { PullChartPanes } from './PullChartPanes';
 import { PullList } from './PullList';
 import { useDrivePulls, type DriveWithPulls } from './pullQueries';
 import type { PullSource } from './pullSource';
 
-const MIN_PLOT_HEIGHT = 240;
-const MAX_PLOT_HEIGHT = 540;
+const NO_FREE_SLOT_TOAST = { icon: CircleAlert, message: 'Four pulls at most. Remove one first.' };
 
 function PullComparison({ source, drive, pulls }: DriveWithPulls & { source: PullSource }): ReactNode {
-  const layout = usePaneLayout();
   const showToast = useShowToast();
   const [slots, setSlots] = useState(() => createInitialSlots(pulls));
-  const heightFraction = layout.isSplit ? 0.65 : 0.48;
-  const plotHeight = clampValue(
-    Math.round(layout.visibleHeight * heightFraction),
-    MIN_PLOT_HEIGHT,
-    MAX_PLOT_HEIGHT,
-  );
 
   function handleToggle(drivePull: DrivePull): void {
     const nextSlots = togglePull(slots, drivePull);
-    if (nextSlots === null)
-      showToast({ icon: CircleAlert, message: 'Four pulls at most. Remove one first.' });
+    if (nextSlots === null) showToast(NO_FREE_SLOT_TOAST);
     else setSlots(nextSlots);
   }
 
   return (
-    <Panes
-      layout={layout}
-      chart={
-        <PullChartCard
-          source={source}
-          slots={slots}
-          onToggle={handleToggle}
-          width={layout.plotWidth}
-          height={plotHeight}
-        />
-      }
-      afterChart={
-        <>
-          <Section title="This drive">
-            <PullList pulls={pulls} slots={slots} onToggle={handleToggle} />
-          </Section>
-          <Section title="Other drives">
-            <OtherDrives source={source} drive={drive} slots={slots} onToggle={handleToggle} />
-          </Section>
-        </>
-      }
-    />
+    <PullChartPanes source={source} slots={slots} onToggle={handleToggle}>
+      <Section title="This drive">
+        <PullList pulls={pulls} slots={slots} onToggle={handleToggle} />
+      </Section>
+      <Section title="Other drives">
+        <OtherDrives source={source} drive={drive} slots={slots} onToggle={handleToggle} />
+      </Section>
+    </PullChartPanes>
   );
 }
 

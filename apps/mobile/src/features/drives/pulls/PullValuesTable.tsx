@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../ui/AppText';
+import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles } from '../../../ui/theme';
 import { usePreference } from '../../preferences/usePreference';
@@ -26,7 +27,7 @@ export function PullValuesTable({ slots, onToggle, lanes, cursorRpm }: PullValue
   const units = usePreference('units');
 
   return (
-    <View>
+    <Card style={styles.card}>
       <View aria-hidden style={styles.header}>
         {lanes.map(({ channelKey }) => (
           <AppText
@@ -54,7 +55,7 @@ export function PullValuesTable({ slots, onToggle, lanes, cursorRpm }: PullValue
           ...cells.map(({ label, text }) => `${label} ${text}`),
         ];
         return (
-          <View key={slotIndex} style={styles.row}>
+          <View key={slotIndex} style={[styles.row, lanes.length > 0 && styles.separatedRow]}>
             <View accessible aria-label={spokenParts.join(', ')} style={styles.values}>
               <SlotBadge slotIndex={slotIndex} />
               <View style={styles.name}>
@@ -88,24 +89,20 @@ export function PullValuesTable({ slots, onToggle, lanes, cursorRpm }: PullValue
           </View>
         );
       })}
-    </View>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: 0, paddingVertical: 0 },
   header: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    paddingVertical: 4,
     paddingRight: LAYOUT.minTouchSize - LAYOUT.cardPadding,
   },
-  headerText: { fontSize: 11 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderTopWidth: 1,
-    borderTopColor: applyOpacity(colors.border, 0.6),
-  },
+  headerText: { paddingTop: 8, paddingBottom: 4, fontSize: 11 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  separatedRow: { borderTopWidth: 1, borderTopColor: applyOpacity(colors.border, 0.6) },
   values: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
   name: { flex: 1, marginLeft: 10 },
   cell: { width: 48, fontSize: 17, textAlign: 'right' },
