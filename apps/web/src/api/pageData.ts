@@ -1,12 +1,11 @@
-import { PAGE_DATA_ELEMENT_ID, pageDataSchema } from '@engine-telemetry/core/api/pageData';
-import * as v from 'valibot';
+import { PAGE_DATA_ELEMENT_ID, type PageData } from '@engine-telemetry/core/api/pageData';
+
+function readPageData(): PageData {
+  const json = document.getElementById(PAGE_DATA_ELEMENT_ID)?.textContent;
+  if (!json) throw new Error(`The document has no element with id "${PAGE_DATA_ELEMENT_ID}"`);
+  // It comes in the same response as this page, so it is not validated, which would delay the first chart.
+  return JSON.parse(json) as PageData;
+}
 
 /** What the server embedded in this document. */
-export const pageData = v.parse(
-  v.pipe(
-    v.string(`The document has no element with id "${PAGE_DATA_ELEMENT_ID}"`),
-    v.parseJson(),
-    pageDataSchema,
-  ),
-  document.getElementById(PAGE_DATA_ELEMENT_ID)?.textContent,
-);
+export const pageData = readPageData();

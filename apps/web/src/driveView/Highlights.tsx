@@ -48,7 +48,7 @@ function HighlightRow({ highlight }: { highlight: Highlight }): ReactNode {
   const Icon = HIGHLIGHT_ICONS[highlight.kind];
 
   function showHighlight(): void {
-    viewStore.setState((state) => focusHighlight(state, highlight, detail.drive.sampleCount));
+    viewStore.setState((state) => focusHighlight(state, highlight, detail));
     document.getElementById(CHART_ELEMENT_ID)?.scrollIntoView({ block: 'nearest' });
   }
 

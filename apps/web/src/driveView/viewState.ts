@@ -1,4 +1,6 @@
 /** What the viewer looks at in a drive, and the transitions that change more than one part of it. */
+import type { DriveDetail } from '@engine-telemetry/core/api/driveEndpoints';
+import { addHighlightLane } from '@engine-telemetry/core/chart/chartChannels';
 import {
   centerViewport,
   clampViewport,
@@ -72,7 +74,17 @@ export function zoomToSelection(state: ViewState, sampleCount: number): ViewStat
   };
 }
 
-export function focusHighlight(state: ViewState, highlight: Highlight, sampleCount: number): ViewState {
-  const zoomedState = { ...state, viewport: getViewportAround(highlight, sampleCount) };
-  return moveCursor(zoomedState, highlight.focusMs / SAMPLE_INTERVAL_MS, sampleCount);
+/** Zooms to `highlight`, shows the lane in which it can be seen, and moves the cursor to it. */
+export function focusHighlight(
+  state: ViewState,
+  highlight: Highlight,
+  { drive, overview }: DriveDetail,
+): ViewState {
+  const viewport = getViewportAround(highlight, drive.sampleCount);
+  const laneKeys = addHighlightLane(overview.minMax, state.laneKeys, highlight);
+  return moveCursor(
+    { ...state, viewport, laneKeys },
+    highlight.focusMs / SAMPLE_INTERVAL_MS,
+    drive.sampleCount,
+  );
 }

@@ -34,6 +34,7 @@ export default function RouteMap({ route }: { route: Route }): ReactNode {
       container: containerRef.current,
       route,
       mapTiles: pageData.mapTiles,
+      getCursorIndex: () => viewStore.getState().cursorIndex,
       onSelectSample: (index) => viewStore.setState((state) => moveCursor(state, index, sampleCount)),
     });
     return mapRef.current.remove;

@@ -21,6 +21,7 @@ interface LeafletMapOptions {
   container: HTMLElement;
   route: Route;
   mapTiles: MapTiles | null;
+  getCursorIndex: () => number;
   onSelectSample: (sampleIndex: number) => void;
 }
 
@@ -39,6 +40,7 @@ export function createLeafletMap({
   container,
   route,
   mapTiles,
+  getCursorIndex,
   onSelectSample,
 }: LeafletMapOptions): LeafletMap {
   // Leaflet's attribution control takes HTML, so RouteMap renders the attribution as text.
@@ -70,7 +72,7 @@ export function createLeafletMap({
   });
 
   map.on('click', ({ latlng, containerPoint }) => {
-    const nearest = findNearestRouteSample(route, { lat: latlng.lat, lon: latlng.lng });
+    const nearest = findNearestRouteSample(route, { lat: latlng.lat, lon: latlng.lng }, getCursorIndex());
     if (nearest === null) return;
     const distance = map.latLngToContainerPoint(toLatLng(nearest.coordinate)).distanceTo(containerPoint);
     if (distance <= MAX_CLICK_DISTANCE) onSelectSample(nearest.sampleIndex);
