@@ -86,5 +86,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: LAYOUT.gap },
   // The height of the tallest tab, so that the tabs stay under the finger when the content changes.
-  tabContent: { minHeight: 540, gap: 12 },
+  tabContent: { minHeight: 560, gap: 12 },
 }));

@@ -21,7 +21,7 @@ export function AutomaticRecordingRow(): ReactNode {
     <SwitchRow
       icon={CircleDot}
       label="Record automatically"
-      description={isEnabled ? 'From engine start until 2 minutes after it stops' : undefined}
+      description={isEnabled ? 'Starts and stops with the engine' : undefined}
       value={isEnabled}
       onValueChange={(automaticRecordingEnabled) => savePreferences({ automaticRecordingEnabled })}
     />

@@ -192,6 +192,16 @@ describe('the 4 h limit', () => {
     expect(await app.readColumn(second.id, 'rpm')).toEqual([600, 601, 602, 602]);
   });
 
+  it('stays in the recording status, so that GPS is not restarted', async () => {
+    const app = await startRecordedDrive();
+    const statuses = new Set();
+    app.runtime.recorder.store.subscribe(({ status }) => statuses.add(status));
+
+    await app.sendReadings(IDLE, 241 * MINUTE_MS, MINUTE_MS);
+
+    expect([...statuses]).toEqual(['recording']);
+  });
+
   it('starts no empty drive when the final silence spans the limit', async () => {
     const app = await startRecordedDrive();
     await app.sendReadings(IDLE, 236 * MINUTE_MS, MINUTE_MS);

@@ -186,6 +186,18 @@ describe('status', () => {
     expect(getStatus(app)).toBe('denied');
   });
 
+  it('recovers when location services are switched on without leaving the app', async () => {
+    const app = await startRecordingFixture(WITH_GPS);
+    app.services.locationProvider.store.setState({ areServicesEnabled: false });
+    await app.startRecording();
+
+    app.services.locationProvider.store.setState({ areServicesEnabled: true });
+    await app.clock.advanceTime(5_000);
+    app.emitFix();
+
+    expect(getStatus(app)).toBe('active');
+  });
+
   it('asks again at Record when a one-time permission has expired', async () => {
     const app = await startRecordingFixture(WITH_GPS);
     app.services.locationProvider.permissionStore.setState({ status: 'undetermined' });

@@ -12,6 +12,7 @@ import type { Recorder } from './recorder';
 /** A less accurate fix comes from a cell tower or Wi-Fi, and would make the route jump. */
 const MAX_ACCURACY_METRES = 50;
 const SIGNAL_TIMEOUT_MS = 5_000;
+const ACCESS_POLL_INTERVAL_MS = 5_000;
 /** Updates cannot restart in the background, so they continue between stints, but not overnight. */
 const MAX_WAITING_DURATION_MS = 2 * 60 * 60_000;
 
@@ -95,6 +96,13 @@ export function createRouteTracker(dependencies: Dependencies): RouteTracker {
     enqueueTask(() => reconcileUpdates({ canPrompt: needsUpdates() && appLifecycle.isInForeground() }));
   }
 
+  /** Android's quick settings switch location services without the app leaving the foreground. */
+  function pollAccess(): void {
+    const { status } = store.getState();
+    if (status === 'searching' || status === 'servicesOff')
+      enqueueTask(() => reconcileUpdates({ canPrompt: false }));
+  }
+
   function handleFix(fix: LocationFix): void {
     if (!needsUpdates()) return refreshTracking();
     if (fix.accuracyMetres !== null && fix.accuracyMetres > MAX_ACCURACY_METRES) return;
@@ -115,6 +123,8 @@ export function createRouteTracker(dependencies: Dependencies): RouteTracker {
     waitingStartTimeMs = status === 'waiting' ? clock.getMonotonicMs() : Infinity;
     refreshTracking();
   });
+  clock.startInterval(pollAccess, ACCESS_POLL_INTERVAL_MS);
+  // A killed process leaves its updates running.
   enqueueTask(locationProvider.stopUpdates);
   refreshTracking();
 

@@ -1,0 +1,12 @@
+/** The app must have been launched with `hasControlsButton`. */
+export async function openSimulatorTab(page, tabName) {
+  await page.getByRole('button', { name: 'Simulator controls' }).click();
+  await page.getByRole('radio', { name: tabName, exact: true }).click();
+}
+
+export async function loadLog(page, text) {
+  await openSimulatorTab(page, 'Drives');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Load a log as a drive' }).click();
+  await (await fileChooser).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
