@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { createTextSchema, epochMsSchema, idSchema } from '../api/fields';
 
-export const MAX_VEHICLE_TEXT_LENGTH = 40;
+const MAX_VEHICLE_TEXT_LENGTH = 40;
 const MIN_YEAR = 1886;
 const MAX_YEAR = 2100;
 const YEAR_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.`;

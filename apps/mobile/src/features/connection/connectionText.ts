@@ -11,13 +11,13 @@ interface Explanation {
   message: string;
 }
 
-export interface ConnectionSummary {
+interface ConnectionSummary {
   tone: 'success' | 'warning' | 'neutral';
   title: string;
   message?: string;
 }
 
-export const CONNECTION_HINTS: Record<ConnectionHint, Explanation> = {
+const CONNECTION_HINTS: Record<ConnectionHint, Explanation> = {
   noBytes: {
     title: 'Connected, but no engine data',
     message: "Turn the ignition on, and check that the ECU's serial protocol is switched on.",
