@@ -1,7 +1,6 @@
 import type { LineSeriesOption } from 'echarts/charts';
 import type { GraphicComponentOption } from 'echarts/components';
 
-import { clampValue } from '../format/numbers';
 import { METRIC_UNITS } from '../telemetry/units';
 import type { Theme } from '../theme/tokens';
 import { getDefaultLaneKeys } from './chartChannels';
@@ -18,10 +17,15 @@ import {
 } from './plotOption';
 import { getFractionAtTime, getFullViewport } from './viewport';
 
-const LINE_WIDTH = 1.4;
-const MIN_LINE_WIDTH = 0.75;
-/** A line that would cover more of its lane is drawn thinner, so that it does not merge into a block. */
-const MAX_LINE_COVERAGE = 0.1;
+/**
+ * By the vertical distance that a line covers per pixel of width. A dense line is thinner and fainter, so that it
+ * does not merge into a block. A canvas also rasterizes it much faster at a width of 1 and without an area.
+ */
+const LINE_STYLES = [
+  { maxDensity: 3, width: 1.4, opacity: 1, hasArea: true },
+  { maxDensity: 10, width: 1, opacity: 0.9, hasArea: true },
+];
+const DENSEST_LINE_STYLE = { width: 1, opacity: 0.6, hasArea: false };
 /** echarts skips a shorter line, which would hide a few samples between two gaps. */
 const MIN_SEGMENT_WIDTH = 1;
 const AREA_OPACITY = 0.1;
@@ -42,6 +46,8 @@ function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
   const pixelPoints: PixelPoint[] = [];
   let segmentStartX: number | null = null;
   lane.points.forEach((point, index) => {
+    // A point inside a horizontal run adds nothing, and a temperature consists mostly of such runs.
+    if (point[1] === lane.points[index - 1]?.[1] && point[1] === lane.points[index + 1]?.[1]) return;
     const x = getX(chart, point[0]);
     const y = point[1] === null ? null : getLaneY(lane, point[1]);
     pixelPoints.push([x, y]);
@@ -54,22 +60,24 @@ function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
   return pixelPoints;
 }
 
-function getLineWidth(chart: LaneChart, lane: Lane, pixelPoints: PixelPoint[]): number {
-  let verticalLength = 0;
+function getLineDensity(pixelPoints: PixelPoint[], width: number): number {
+  let verticalDistance = 0;
   let previousY: number | null = null;
   for (const point of pixelPoints) {
-    if (point[1] !== null && previousY !== null) verticalLength += Math.abs(point[1] - previousY);
+    if (point[1] !== null && previousY !== null) verticalDistance += Math.abs(point[1] - previousY);
     previousY = point[1];
   }
-  const plotArea = chart.width * (lane.plotBottom - lane.plotTop);
-  return clampValue((MAX_LINE_COVERAGE * plotArea) / Math.max(verticalLength, 1), MIN_LINE_WIDTH, LINE_WIDTH);
+  return verticalDistance / width;
 }
 
-function createAreaSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption {
+function createLaneSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption {
   const pixelPoints = getPixelPoints(chart, lane);
+  const density = getLineDensity(pixelPoints, chart.width);
+  const { width, opacity, hasArea } =
+    LINE_STYLES.find(({ maxDensity }) => density <= maxDensity) ?? DENSEST_LINE_STYLE;
   return {
-    ...createLineSeries(lane.channelKey, pixelPoints, color, getLineWidth(chart, lane, pixelPoints)),
-    areaStyle: { color, opacity: AREA_OPACITY, origin: lane.plotBottom },
+    ...createLineSeries(lane.channelKey, pixelPoints, { color, width, opacity }),
+    areaStyle: hasArea ? { color, opacity: AREA_OPACITY, origin: lane.plotBottom } : undefined,
   };
 }
 
@@ -129,7 +137,7 @@ function createLaneGraphics(chart: LaneChart, lane: Lane, theme: Theme): Graphic
 export function buildLanesOption(chart: LaneChart, theme: Theme): PlotOption {
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) => createAreaSeries(chart, lane, theme.channelColors[lane.channelKey])),
+    chart.lanes.map((lane) => createLaneSeries(chart, lane, theme.channelColors[lane.channelKey])),
     chart.lanes.flatMap((lane) => createLaneGraphics(chart, lane, theme)),
   );
 }
@@ -151,7 +159,7 @@ export function buildOverviewStripOption(
   const chart = { ...coarseChart, width: input.width };
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) => createAreaSeries(chart, lane, theme.colors.textMuted)),
+    chart.lanes.map((lane) => createLaneSeries(chart, lane, theme.colors.textMuted)),
     input.alertEvents.map(({ elapsedMs }) =>
       createAlertMarker(getX(chart, elapsedMs), ALERT_MARKER_RADIUS, theme),
     ),

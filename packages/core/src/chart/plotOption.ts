@@ -21,21 +21,31 @@ export type PixelPoint = [x: number, y: number | null];
 /** echarts draws line series at z 3. */
 export const ABOVE_SERIES_Z = 4;
 
+/** echarts neither clones a typed array nor inspects its items. NaN breaks the line. */
+function toCoordinates(points: PixelPoint[]): Float32Array {
+  const coordinates = new Float32Array(2 * points.length);
+  points.forEach((point, index) => {
+    coordinates[2 * index] = point[0];
+    coordinates[2 * index + 1] = point[1] ?? NaN;
+  });
+  return coordinates;
+}
+
 export function createLineSeries(
   id: string,
   data: PixelPoint[],
-  color: string,
-  width: number,
+  style: { color: string; width: number; opacity?: number },
 ): LineSeriesOption {
   return {
     id,
     type: 'line',
-    data,
+    data: toCoordinates(data),
+    dimensions: ['x', 'y'],
     silent: true,
     clip: false,
     showSymbol: false,
     emphasis: { disabled: true },
-    lineStyle: { color, width, cap: 'round', join: 'round' },
+    lineStyle: { ...style, cap: 'round', join: 'round' },
   };
 }
 

@@ -1,4 +1,6 @@
 /** Overlays the boost, mixture and ignition angle of several full-throttle pulls against RPM. */
+import type { DriveOverview } from '../drives/driveOverview';
+import { isPull } from '../drives/highlights/highlight';
 import type { PullCurve, PullCurves } from '../drives/highlights/pullCurve';
 import type { ChannelKey, ValueRange } from '../telemetry/channels';
 import type { UnitPreferences } from '../telemetry/units';
@@ -18,6 +20,7 @@ const SLOT_COLOR_KEYS: readonly ChannelKey[] = ['coolantTemp', 'oilTemp', 'speed
 
 export const MAX_COMPARED_PULL_COUNT = SLOT_COLOR_KEYS.length;
 
+const COMPARED_CHANNEL_KEYS: readonly (keyof PullCurves)[] = ['boost', 'afr', 'lambda', 'ignitionAngle'];
 const RPM_RANGE_STEP = 100;
 const MIN_TICK_SPACING = 56;
 const LINE_WIDTH = 2;
@@ -47,12 +50,20 @@ export function getSlotColor(slotIndex: number, theme: Theme): string {
   return theme.channelColors[SLOT_COLOR_KEYS[slotIndex] ?? 'rpm'];
 }
 
+/** Returns true when the drive has a pull and at least one of the compared channels. */
+export function canComparePulls({
+  highlights,
+  minMax,
+}: Pick<DriveOverview, 'highlights' | 'minMax'>): boolean {
+  return highlights.some(isPull) && COMPARED_CHANNEL_KEYS.some((key) => minMax[key] !== undefined);
+}
+
 /** Returns the channels with data. The mixture is AFR, unless more of the pulls have lambda. */
 function getLaneKeys(curvesBySlot: PullChartInput['curvesBySlot']): (keyof PullCurves)[] {
   const countCurves = (key: keyof PullCurves): number =>
     curvesBySlot.filter((curves) => curves !== null && curves[key].length > 0).length;
-  const mixtureKey = countCurves('lambda') > countCurves('afr') ? 'lambda' : 'afr';
-  return (['boost', mixtureKey, 'ignitionAngle'] as const).filter((key) => countCurves(key) > 0);
+  const omittedKey = countCurves('lambda') > countCurves('afr') ? 'afr' : 'lambda';
+  return COMPARED_CHANNEL_KEYS.filter((key) => key !== omittedKey && countCurves(key) > 0);
 }
 
 /** Returns null when no pull has boost, mixture or ignition angle. */
@@ -95,8 +106,7 @@ export function buildPullComparisonOption(chart: PullChart, theme: Theme): PlotO
       createLineSeries(
         `${lane.channelKey}-${slotIndex}`,
         curve.map(([rpm, value]) => [getRpmX(chart, rpm), getLaneY(lane, value)]),
-        getSlotColor(slotIndex, theme),
-        LINE_WIDTH,
+        { color: getSlotColor(slotIndex, theme), width: LINE_WIDTH },
       ),
     ),
   );

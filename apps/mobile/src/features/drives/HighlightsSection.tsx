@@ -1,3 +1,4 @@
+import { canComparePulls } from '@engine-telemetry/core/chart/pullComparison';
 import type { DriveOverview } from '@engine-telemetry/core/drives/driveOverview';
 import { describeChecks } from '@engine-telemetry/core/drives/highlights/describeChecks';
 import {
@@ -6,7 +7,6 @@ import {
 } from '@engine-telemetry/core/drives/highlights/describeHighlight';
 import {
   HIGHLIGHT_KINDS,
-  isPull,
   type Highlight,
   type HighlightKind,
 } from '@engine-telemetry/core/drives/highlights/highlight';
@@ -93,7 +93,7 @@ export function HighlightsSection({ overview, onSelect, onComparePulls }: Highli
           {notes.join(' ')}
         </AppText>
       )}
-      {overview.highlights.some(isPull) && (
+      {canComparePulls(overview) && (
         <RowGroup>
           <ListRow
             icon={ChartSpline}
