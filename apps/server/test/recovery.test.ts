@@ -1,10 +1,10 @@
 import { driveEndpoints } from '@engine-telemetry/core/api/driveEndpoints';
 import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
-import { setTimeout } from 'node:timers/promises';
 import { Client } from 'pg';
 import supertest from 'supertest';
 
 import { replaceDatabaseName } from '../dev/databaseAdministration';
+import { lockTable, waitForBlockedQueries } from './databaseLocks';
 import { setUpTestServer } from './setUpTestServer';
 import { startServerProcess, type ServerProcess } from './startServerProcess';
 import { createNodeApiClient, createTestAccount } from './testAccount';
@@ -22,33 +22,14 @@ beforeAll(async () => {
 
 afterAll(() => administrator.end());
 
-const FROM_CONNECTIONS = 'FROM pg_stat_activity WHERE datname = $1';
-const FROM_BLOCKED_CONNECTIONS = `${FROM_CONNECTIONS} AND wait_event_type = 'Lock'`;
-
-/** Blocks writes to `vehicles`, which keeps a request in progress until the returned function is called. */
-async function lockVehicles(): Promise<() => Promise<void>> {
-  const client = new Client(server.databaseUrl);
-  await client.connect();
-  await client.query('BEGIN; LOCK TABLE vehicles');
-  return () => client.end();
-}
-
-async function waitUntilRequestBlocks(): Promise<void> {
-  while ((await administrator.query(`SELECT ${FROM_BLOCKED_CONNECTIONS}`, [databaseName])).rowCount === 0) {
-    await setTimeout(10);
-  }
-}
-
 describe('without PostgreSQL', () => {
   it('answers 503 with Retry-After when the connection ends during a transaction', async () => {
     const owner = await server.createAccount();
-    const unlockVehicles = await lockVehicles();
+    const unlockVehicles = await lockTable(server.database, 'vehicles');
     const result = owner.uploadVehicle().catch((error: unknown) => error);
-    await waitUntilRequestBlocks();
+    const [backendId] = await waitForBlockedQueries(server.database, 1);
 
-    await administrator.query(`SELECT pg_terminate_backend(pid, 10000) ${FROM_BLOCKED_CONNECTIONS}`, [
-      databaseName,
-    ]);
+    await administrator.query('SELECT pg_terminate_backend($1, 10000)', [backendId]);
     await unlockVehicles();
 
     expect(await result).toMatchObject({ status: 503, retryAfterMs: 5_000 });
@@ -56,7 +37,10 @@ describe('without PostgreSQL', () => {
 
   it('fails the health check, and recovers without a restart', async () => {
     await administrator.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`);
-    await administrator.query(`SELECT pg_terminate_backend(pid, 10000) ${FROM_CONNECTIONS}`, [databaseName]);
+    await administrator.query(
+      'SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1',
+      [databaseName],
+    );
     const responseDuringOutage = await supertest(server.url).get('/health');
 
     await administrator.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`);
@@ -99,9 +83,9 @@ describe('the production process', () => {
 
   it('finishes a request in progress on SIGTERM and exits with code 0', async () => {
     const owner = createTestAccount(createNodeApiClient(serverProcess.url), await server.createAccount());
-    const unlockVehicles = await lockVehicles();
+    const unlockVehicles = await lockTable(server.database, 'vehicles');
     const vehicle = owner.uploadVehicle({ name: 'MX-5' });
-    await waitUntilRequestBlocks();
+    await waitForBlockedQueries(server.database, 1);
 
     const exitCode = serverProcess.stop('SIGTERM');
     await unlockVehicles();

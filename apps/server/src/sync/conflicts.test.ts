@@ -1,6 +1,7 @@
 import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 
 import { createOwnerFixture } from '../../test/createOwnerFixture';
+import { lockTable, waitForBlockedQueries } from '../../test/databaseLocks';
 import { dumpDatabase } from '../../test/dumpDatabase';
 import { setUpTestServer } from '../../test/setUpTestServer';
 import { buildVehicle } from '../../test/testData';
@@ -132,14 +133,14 @@ describe('deleting a vehicle', () => {
 
   it('wins over a concurrent first upload', async () => {
     const owner = await server.createAccount();
-    const vehicles = Array.from({ length: 30 }, () => buildVehicle());
+    const vehicle = buildVehicle();
+    const unlockTombstones = await lockTable(server.database, 'tombstones');
 
-    await Promise.all(
-      vehicles.flatMap((vehicle) => [
-        owner.uploadVehicle(vehicle),
-        owner.sendRequest(syncEndpoints.deleteVehicle, { params: { vehicleId: vehicle.id } }),
-      ]),
-    );
+    const deletion = owner.sendRequest(syncEndpoints.deleteVehicle, { params: { vehicleId: vehicle.id } });
+    await waitForBlockedQueries(server.database, 1);
+    const upload = owner.uploadVehicle(vehicle);
+    await waitForBlockedQueries(server.database, 2).finally(unlockTombstones);
+    await Promise.all([deletion, upload]);
 
     expect(await owner.sendRequest(syncEndpoints.getSnapshot, {})).toMatchObject({ vehicles: [] });
   });
