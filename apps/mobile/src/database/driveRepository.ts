@@ -18,7 +18,9 @@ import {
 } from './driveRows';
 
 const DRIVE_TABLES: TableName[] = ['drives', 'drive_overviews', 'drive_samples', 'alert_events'];
-const NEWEST_FIRST_SQL = 'ORDER BY started_at DESC, id DESC';
+
+/** Validating 2,000 summaries at once would stall the live pipeline. */
+const DRIVES_PER_READ = 100;
 
 /** The last drive of the previous page. */
 export type DriveCursor = Pick<StoredDrive, 'startedAt' | 'id'>;
@@ -64,6 +66,19 @@ export function createDriveRepository(database: Database): DriveRepository {
     return rows.map(toStoredDrive);
   }
 
+  function selectPage(
+    conditions: string,
+    parameters: SqlValue[],
+    cursor: DriveCursor | null,
+    limit: number,
+  ): Promise<StoredDrive[]> {
+    const { startedAt, id } = cursor ?? { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
+    return selectDrives(
+      `${conditions} AND (started_at, id) < (?, ?) ORDER BY started_at DESC, id DESC LIMIT ?`,
+      [...parameters, startedAt, id, limit],
+    );
+  }
+
   async function readChunks(
     driveId: string,
     firstChunkIndex: number,
@@ -98,18 +113,19 @@ export function createDriveRepository(database: Database): DriveRepository {
   }
 
   return {
-    listDrives({ vehicleId, cursor, limit }) {
-      const { startedAt, id } = cursor ?? { startedAt: Number.MAX_SAFE_INTEGER, id: '' };
-      const pageSql = `AND (started_at, id) < (?, ?) ${NEWEST_FIRST_SQL} LIMIT ?`;
-      return vehicleId === null
-        ? selectDrives(pageSql, [startedAt, id, limit])
-        : selectDrives(`AND vehicle_id = ? ${pageSql}`, [vehicleId, startedAt, id, limit]);
-    },
+    listDrives: ({ vehicleId, cursor, limit }) =>
+      vehicleId === null
+        ? selectPage('', [], cursor, limit)
+        : selectPage('AND vehicle_id = ?', [vehicleId], cursor, limit),
 
     async listDrivesWithPulls(vehicleId) {
-      const drives = await selectDrives(`AND vehicle_id IS ? AND has_local_samples = 1 ${NEWEST_FIRST_SQL}`, [
-        vehicleId,
-      ]);
+      const conditions = 'AND vehicle_id IS ? AND has_local_samples = 1';
+      const drives: StoredDrive[] = [];
+      let page: StoredDrive[];
+      do {
+        page = await selectPage(conditions, [vehicleId], drives.at(-1) ?? null, DRIVES_PER_READ);
+        drives.push(...page);
+      } while (page.length === DRIVES_PER_READ);
       return drives.filter(({ summary }) => summary.pullCount > 0);
     },
 

@@ -6,22 +6,28 @@ interface DayGroup<Item> {
   drives: Item[];
 }
 
-/** Compares in the device's time zone. It runs per row of a long list, where luxon is too slow on the phone. */
-function isSameDay(firstEpochMs: number, secondEpochMs: number): boolean {
-  return new Date(firstEpochMs).toDateString() === new Date(secondEpochMs).toDateString();
+/** Splits `drives`, which are sorted by `startedAt`, into the days of the device's time zone. */
+export function splitDrivesByDay<Item extends { startedAt: number }>(
+  drives: readonly Item[],
+): { dayStartedAt: number; drives: Item[] }[] {
+  const days: { dayStartedAt: number; drives: Item[] }[] = [];
+  for (const drive of drives) {
+    // This runs per row of a long list, where luxon is too slow on the phone.
+    const dayStartedAt = new Date(drive.startedAt).setHours(0, 0, 0, 0);
+    const day = days.at(-1);
+    if (day?.dayStartedAt === dayStartedAt) day.drives.push(drive);
+    else days.push({ dayStartedAt, drives: [drive] });
+  }
+  return days;
 }
 
-/** Groups `drives`, which are sorted by `startedAt`, by the day on which they started. */
+/** Like `splitDrivesByDay`, with each day's heading. */
 export function groupDrivesByDay<Item extends { startedAt: number }>(
   drives: readonly Item[],
   nowEpochMs: number,
 ): DayGroup<Item>[] {
-  const groups: DayGroup<Item>[] = [];
-  for (const drive of drives) {
-    const group = groups.at(-1);
-    const previous = group?.drives.at(-1);
-    if (group && previous && isSameDay(previous.startedAt, drive.startedAt)) group.drives.push(drive);
-    else groups.push({ heading: formatDayHeading(drive.startedAt, nowEpochMs), drives: [drive] });
-  }
-  return groups;
+  return splitDrivesByDay(drives).map((day) => ({
+    heading: formatDayHeading(day.dayStartedAt, nowEpochMs),
+    drives: day.drives,
+  }));
 }

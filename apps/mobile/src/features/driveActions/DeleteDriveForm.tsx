@@ -24,7 +24,7 @@ export function DeleteDriveForm({
   return (
     <>
       <AppText color="textSecondary">
-        “{drive.name}” is deleted for good. {onlineDeleteText ?? 'Export it first if you may need it.'}
+        “{drive.name}” will be deleted for good. {onlineDeleteText ?? 'Export it first if you may need it.'}
       </AppText>
       {deletion.isError && <ErrorMessage message="Couldn't delete this drive. Try again." />}
       <Button

@@ -18,10 +18,12 @@ import { usePreference } from '../preferences/usePreference';
 import { DriveThumbnail } from './DriveThumbnail';
 
 const STATISTIC_KEYS = ['duration', 'maxOilTemp', 'maxCoolantTemp'] as const;
+const WIDE_STATISTIC_KEYS = ['duration', 'distance', 'maxBoost', 'maxOilTemp', 'maxCoolantTemp'] as const;
 
 interface DriveCardProps {
   drive: ListedDrive;
   badge: ReactNode;
+  isWide: boolean;
   onOpen: () => void;
   /** Offered to screen readers, which cannot swipe. */
   onDelete?: () => void;
@@ -48,7 +50,7 @@ function DriveFlag({
 }
 
 /** The card's button lies behind its content instead of around it, because `badge` can be a button too. */
-export function DriveCard({ drive, badge, onOpen, onDelete }: DriveCardProps): ReactNode {
+export function DriveCard({ drive, badge, isWide, onOpen, onDelete }: DriveCardProps): ReactNode {
   const styles = useStyles();
   const units = usePreference('units');
   const { alertCount } = drive.summary;
@@ -86,7 +88,7 @@ export function DriveCard({ drive, badge, onOpen, onDelete }: DriveCardProps): R
         </View>
       </View>
       <View style={styles.statistics}>
-        {STATISTIC_KEYS.map((key) => {
+        {(isWide ? WIDE_STATISTIC_KEYS : STATISTIC_KEYS).map((key) => {
           const { isAlert, ...statistic } = getDriveStatistic(drive, key, units);
           return <Statistic key={key} {...statistic} color={isAlert ? 'danger' : 'text'} />;
         })}

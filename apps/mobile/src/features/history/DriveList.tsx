@@ -1,5 +1,6 @@
 import type { ListedDrive } from '@engine-telemetry/core/api/driveEndpoints';
-import { groupDrivesByDay } from '@engine-telemetry/core/drives/groupDrivesByDay';
+import { splitDrivesByDay } from '@engine-telemetry/core/drives/groupDrivesByDay';
+import { formatDayHeading } from '@engine-telemetry/core/format/dates';
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
@@ -11,7 +12,8 @@ import { useTheme } from '../../ui/theme';
 import { DriveCard } from './DriveCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
-const MIN_COLUMN_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 720;
+const MIN_WIDE_CARD_WIDTH = 560;
 
 interface DriveListProps<Item> {
   /** Newest first. */
@@ -28,7 +30,7 @@ interface DriveListProps<Item> {
   emptyState: ReactNode;
 }
 
-/** Drives under day headings, in as many columns as fit. Place it in a full-width `Screen` that does not scroll. */
+/** Drives under day headings, in two columns where they fit. Place it in a full-width `Screen` that does not scroll. */
 export function DriveList<Item extends ListedDrive>({
   drives,
   onOpenDrive,
@@ -43,10 +45,12 @@ export function DriveList<Item extends ListedDrive>({
 }: DriveListProps<Item>): ReactNode {
   const { clock } = useServices();
   const { colors } = useTheme();
-  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const { width } = useWindowDimensions();
+  const columnCount = width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  // A number is the start of a day. Its heading is formatted only when it is visible.
   const rows = useMemo(
-    () => groupDrivesByDay(drives, clock.getEpochMs()).flatMap((group) => [group.heading, ...group.drives]),
-    [drives, clock],
+    () => splitDrivesByDay(drives).flatMap((day) => [day.dayStartedAt, ...day.drives]),
+    [drives],
   );
   const refreshControl = onRefresh && (
     <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.textSecondary} />
@@ -57,6 +61,7 @@ export function DriveList<Item extends ListedDrive>({
     const renderCard = (isSwiped: boolean): ReactNode => (
       <DriveCard
         drive={drive}
+        isWide={width / columnCount >= MIN_WIDE_CARD_WIDTH}
         badge={renderBadge?.(drive)}
         onOpen={() => {
           if (!isSwiped) onOpenDrive(drive);
@@ -84,14 +89,18 @@ export function DriveList<Item extends ListedDrive>({
     <FlashList
       data={rows}
       numColumns={columnCount}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      keyExtractor={(row) => (typeof row === 'number' ? String(row) : row.id)}
       getItemType={(row) => typeof row}
       overrideItemLayout={(layout, row) => {
-        layout.span = typeof row === 'string' ? columnCount : 1;
+        layout.span = typeof row === 'number' ? columnCount : 1;
       }}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          {typeof item === 'string' ? <Section title={item} /> : renderDrive(item)}
+          {typeof item === 'number' ? (
+            <Section title={formatDayHeading(item, clock.getEpochMs())} />
+          ) : (
+            renderDrive(item)
+          )}
         </View>
       )}
       // A new drive must appear at the top instead of above the visible rows.

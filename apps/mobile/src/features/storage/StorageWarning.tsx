@@ -15,7 +15,7 @@ export function StorageWarning(): ReactNode {
       icon={HardDrive}
       tone="warning"
       title={`Drives take up ${formatByteCount(usage.byteCount)}`}
-      message="Free up space so that recording doesn't run out."
+      message="Free up space for your next recordings."
       action={{ label: 'Manage', onPress: () => router.navigate('/settings/storage', { withAnchor: true }) }}
     />
   );
