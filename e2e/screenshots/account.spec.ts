@@ -16,7 +16,9 @@ const test = mergeTests(phoneTest, serverTest).extend({
   /** Captures the screen once it shows `text`. */
   captureState: ({ page, captureScreen }, provideFixture) =>
     provideFixture(async (name: string, text: string) => {
-      await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+      const stateText = page.getByText(text).filter({ visible: true }).first();
+      await expect(stateText).toBeVisible();
+      await stateText.scrollIntoViewIfNeeded();
       await captureScreen(name);
     }),
 });
@@ -85,11 +87,14 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   await captureState('account-row', 'Synced just now');
   await phone.openRoute('/settings/account');
   await captureState('sync-done', 'Your account is up to date.');
+  await page.route('**/api/sync', (route) => route.abort(), { times: 1 });
+  await pressButton('Sync now');
+  await captureState('sync-unreachable', "Can't sync right now");
 
   await setOnline(phone, false);
   const refusedDriveId = await storePhoneDrive(phone, { name: 'Track session 1', seed: 2 });
   await storePhoneDrive(phone, { name: 'Track session 2', seed: 3, durationMs: 290_000 });
-  await storePhoneDrive(phone, { name: 'Track session 3', durationMs: 400_000 });
+  const removedDriveId = await storePhoneDrive(phone, { name: 'Track session 3', durationMs: 400_000 });
   await captureState('sync-offline', 'Waiting for a connection');
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await captureState('account-sign-out', "3 drives won't sync");
@@ -118,6 +123,12 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   await server.database.deleteFrom('sessions').execute();
   await setOnline(phone, true);
   await captureState('account-expired', 'Your sign-in has expired');
+  await phone.runInApp(
+    ({ runtime }, driveId) => runtime.driveRepository.removeLocalSamples(driveId),
+    removedDriveId,
+  );
+  await phone.openRoute(`/drives/${removedDriveId}`);
+  await captureState('download-signed-out', 'This drive is stored online');
 });
 
 test('downloads and account deletion', async ({ page, phone, server, email, captureState }) => {
@@ -133,7 +144,10 @@ test('downloads and account deletion', async ({ page, phone, server, email, capt
   await phone.openRoute(`/drives/${drive.id}`);
   await captureState('download-offline', "You're offline");
   const releaseDownload = await holdRequests(page, /firstChunkIndex=5/);
+  await page.route(/firstChunkIndex=0/, (route) => route.abort(), { times: 1 });
   await setOnline(phone, true);
+  await captureState('download-failed', "Can't download this drive");
+  await pressButton('Try again');
   await captureState('download-progress', '63%');
   releaseDownload();
   await expect(page.getByRole('heading', { name: 'Highlights' })).toBeVisible();

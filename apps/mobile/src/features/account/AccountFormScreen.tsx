@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -8,6 +8,8 @@ import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { BackHeader } from '../../ui/ScreenHeader';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
+
+const MIN_HEIGHT_FOR_ICON = 500;
 
 interface AccountFormScreenProps {
   title: string;
@@ -27,13 +29,16 @@ export function AccountFormScreen({
   links,
   children,
 }: AccountFormScreenProps): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Screen header={<BackHeader title={title} />}>
       <ParkedOnly>
         <View style={styles.introduction}>
-          <Card style={styles.iconCard}>
-            <Icon icon={icon} color="accent" size={28} />
-          </Card>
+          {height >= MIN_HEIGHT_FOR_ICON && (
+            <Card style={styles.iconCard}>
+              <Icon icon={icon} color="accent" size={28} />
+            </Card>
+          )}
           <AppText role="heading" variant="subtitle" style={styles.centeredText}>
             {heading}
           </AppText>
@@ -51,7 +56,7 @@ export function AccountFormScreen({
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: 4, paddingTop: 4, paddingBottom: 10 },
   iconCard: { marginBottom: 6, borderRadius: 18 },
-  centeredText: { maxWidth: 320, textAlign: 'center' },
+  centeredText: { maxWidth: 520, textAlign: 'center' },
   form: { gap: 14 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 12 },
 });

@@ -72,5 +72,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalidBox: { borderColor: colors.danger },
   digit: { fontSize: 30 },
   // iOS sends no touch to a view whose opacity is below 0.01.
-  input: { opacity: 0.02, color: colors.background },
+  input: { opacity: 0.02, color: colors.background, outlineStyle: 'solid', outlineWidth: 0 },
 }));

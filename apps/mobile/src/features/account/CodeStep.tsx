@@ -66,7 +66,7 @@ export function CodeStep({ title, email, confirmCode, resendCode, onBack }: Code
       title={title}
       icon={MailCheck}
       heading="Check your e-mail"
-      message={`Enter the ${CODE_LENGTH}-digit code for ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+      message={`Enter the ${CODE_LENGTH}-digit code for ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`}
       links={
         <>
           <ResendCodeButton key={resendCount} isSending={resend.isPending} onPress={() => resend.mutate()} />

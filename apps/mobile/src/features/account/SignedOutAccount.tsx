@@ -12,13 +12,33 @@ import { Screen } from '../../ui/Screen';
 import { BackHeader } from '../../ui/ScreenHeader';
 import { StateView } from '../../ui/StateView';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
+import { useIsMoving } from '../parkedLock/useParkedGuard';
 import { PendingDeletesNotice } from '../sync/PendingDeletesNotice';
 import { openSignIn } from './accountNavigation';
 import { SyncIllustration } from './SyncIllustration';
 
 export function SignedOutAccount(): ReactNode {
+  const isMoving = useIsMoving();
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        label="Sign in"
+        variant="secondary"
+        onPress={openSignIn}
+        disabled={isMoving}
+        style={styles.button}
+      />
+      <Button
+        label="Create account"
+        onPress={() => router.navigate('/settings/account/sign-up')}
+        disabled={isMoving}
+        style={styles.button}
+      />
+    </View>
+  );
+
   return (
-    <Screen header={<BackHeader title="Account" />}>
+    <Screen header={<BackHeader title="Account" />} footer={footer}>
       <ParkedOnly>
         <PendingDeletesNotice />
         <StateView
@@ -39,20 +59,12 @@ export function SignedOutAccount(): ReactNode {
             description="Send a link, or give access to a car"
           />
         </RowGroup>
-        <View style={styles.buttons}>
-          <Button label="Sign in" variant="secondary" onPress={openSignIn} style={styles.button} />
-          <Button
-            label="Create account"
-            onPress={() => router.navigate('/settings/account/sign-up')}
-            style={styles.button}
-          />
-        </View>
       </ParkedOnly>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
 });

@@ -15,9 +15,3 @@ export function describeRequestError(error: unknown, failureTitle: string): stri
 export function isFieldError(error: unknown, field: string): error is ApiError {
   return error instanceof ApiError && error.field === field;
 }
-
-export function getRefusalText(error: unknown): string | null {
-  return error instanceof ApiError ? error.message : null;
-}
-
-export const getRetryAdvice = getErrorAdvice;

@@ -11,7 +11,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StateView } from '../../ui/StateView';
-import { openAccount, openSignIn } from '../account/accountNavigation';
+import { closeDriveDetail, openAccount, openSignIn } from '../account/accountNavigation';
 import { getActiveUserId } from '../account/accountSession';
 import { getErrorAdvice } from '../account/describeRequestError';
 import { useAccount } from '../account/useAccount';
@@ -68,16 +68,19 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
 export function DriveDownload({ drive }: { drive: StoredDrive }): ReactNode {
   const userId = getActiveUserId(useAccount());
   if (userId === drive.ownerId) return <RunningDownload drive={drive} />;
+
+  function openNextStep(): void {
+    closeDriveDetail();
+    if (userId === null) openSignIn();
+    else openAccount();
+  }
+
   return (
     <StateView
       icon={CloudDownload}
       title="This drive is stored online"
       message="Sign in with the account that recorded it to download it."
-      action={
-        userId === null
-          ? { label: 'Sign in', onPress: openSignIn }
-          : { label: 'Open account', onPress: openAccount }
-      }
+      action={{ label: userId === null ? 'Sign in' : 'Open account', onPress: openNextStep }}
     />
   );
 }

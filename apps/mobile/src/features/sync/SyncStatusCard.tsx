@@ -31,6 +31,25 @@ const STATUS_ICONS: Record<SyncStatus['kind'], { icon: LucideIcon; color: ColorT
   synced: { icon: CloudCheck, color: 'success' },
 };
 
+function DriveCount({
+  label,
+  count,
+  color,
+}: {
+  label: string;
+  count: number;
+  color?: ColorToken;
+}): ReactNode {
+  return (
+    <Statistic
+      label={label}
+      value={formatInteger(count)}
+      unit={count === 1 ? 'drive' : 'drives'}
+      color={color}
+    />
+  );
+}
+
 export function SyncStatusCard({ ownerId }: { ownerId: string }): ReactNode {
   const { colors } = useTheme();
   const { syncEngine } = useRuntime();
@@ -59,11 +78,11 @@ export function SyncStatusCard({ ownerId }: { ownerId: string }): ReactNode {
         />
       )}
       <View style={styles.statistics}>
-        <Statistic label="Drives synced" value={formatInteger(counts.syncedDriveCount)} />
-        <Statistic label="To upload" value={formatInteger(counts.unsentDriveCount)} />
-        <Statistic
+        <DriveCount label="Synced" count={counts.syncedDriveCount} />
+        <DriveCount label="To upload" count={counts.unsentDriveCount} />
+        <DriveCount
           label="Failed"
-          value={formatInteger(counts.failedDriveCount)}
+          count={counts.failedDriveCount}
           color={counts.failedDriveCount > 0 ? 'danger' : 'text'}
         />
       </View>

@@ -8,7 +8,7 @@ import type { StoredDrive } from '../../database/driveRows';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { openAccount, openAdoptionOffer } from '../account/accountNavigation';
+import { closeDriveDetail, openAccount, openAdoptionOffer } from '../account/accountNavigation';
 import { SessionExpiredNotice } from '../account/SessionExpiredNotice';
 import { useAccount } from '../account/useAccount';
 import { usePreference, useSavePreferences } from '../preferences/usePreference';
@@ -31,12 +31,17 @@ export function UnsyncedDriveNotice({ drive, onNavigate }: UnsyncedDriveNoticePr
   const isOnline = useIsOnline();
   const uploadPercent = useUploadPercent(drive.id);
 
-  function navigateWith(openScreen: () => void): void {
+  function prepareNavigation(): void {
     onNavigate();
+    closeDriveDetail();
+  }
+
+  function navigateWith(openScreen: () => void): void {
+    prepareNavigation();
     openScreen();
   }
 
-  if (isSessionExpired) return <SessionExpiredNotice onNavigate={onNavigate} />;
+  if (isSessionExpired) return <SessionExpiredNotice onNavigate={prepareNavigation} />;
   if (drive.ownerId === null) {
     return (
       <Notice

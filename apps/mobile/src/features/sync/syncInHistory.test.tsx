@@ -93,6 +93,7 @@ describe('opening a drive', () => {
     await app.pressButton('Sign in');
 
     expect(app.getPathname()).toBe('/settings/account/sign-in');
+    expect(screen.queryByText('This drive is stored online', { includeHiddenElements: true })).toBeNull();
   });
 });
 
