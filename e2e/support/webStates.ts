@@ -123,6 +123,7 @@ export function declareWebStateTests(inspectState: (state: VisitedState) => Prom
     await visitState('link-samples-loading', page.getByRole('progressbar'));
     await page.route(/\/chunks/, (route) => route.abort());
     await page.reload();
+    await page.getByRole('region', { name: 'Route' }).locator('canvas').waitFor();
     await page.getByRole('button', { name: 'Export CSV' }).click();
     await visitState('link-samples-error', page.getByText('The export failed'));
 
@@ -155,7 +156,7 @@ export function declareWebStateTests(inspectState: (state: VisitedState) => Prom
       ['vehicles', '/vehicles'],
     ]) {
       await page.route('**/api/**', () => undefined);
-      await dashboard.openPath(path);
+      await Promise.all([page.waitForRequest('**/api/**'), dashboard.openPath(path)]);
       await visitState(`${name}-loading`, page.getByRole('heading'));
       await page.route('**/api/**', (route) => route.abort());
       await page.reload();

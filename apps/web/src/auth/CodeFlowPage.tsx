@@ -1,12 +1,21 @@
-import { CODE_LENGTH, type Credentials } from '@engine-telemetry/core/api/authEndpoints';
+import {
+  CODE_LENGTH,
+  codeConfirmationSchema,
+  MIN_PASSWORD_LENGTH,
+  type Credentials,
+} from '@engine-telemetry/core/api/authEndpoints';
 import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
 import { Link } from 'wouter';
 
 import { apiClient } from '../api/apiClient';
+import { ApiForm } from '../forms/ApiForm';
+import { FormTextField } from '../forms/FormFields';
 import { AuthLayout } from './AuthLayout';
 import type { CodeFlow } from './codeFlows';
 import { CodeForm } from './CodeForm';
-import { NewCredentialsForm } from './NewCredentialsForm';
+
+const newCredentialsSchema = v.omit(codeConfirmationSchema, ['code']);
 
 export function CodeFlowPage({ flow }: { flow: CodeFlow }): ReactNode {
   const [credentials, setCredentials] = useState<Credentials>({ email: '', password: '' });
@@ -35,11 +44,21 @@ export function CodeFlowPage({ flow }: { flow: CodeFlow }): ReactNode {
   }
   return (
     <AuthLayout title={flow.title} subtitle={flow.subtitle}>
-      <NewCredentialsForm
-        passwordLabel={flow.passwordLabel}
+      <ApiForm
+        schema={newCredentialsSchema}
         defaultValues={credentials}
+        submitLabel="Send code"
         submitValues={sendCode}
-      />
+      >
+        <FormTextField name="email" label="E-mail" type="email" autoComplete="username" />
+        <FormTextField
+          name="password"
+          label={flow.passwordLabel}
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+          type="password"
+          autoComplete="new-password"
+        />
+      </ApiForm>
       <p>
         <Link href={`/sign-in${location.search}`}>Back to sign in</Link>
       </p>

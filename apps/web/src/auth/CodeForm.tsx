@@ -9,7 +9,8 @@ import * as v from 'valibot';
 
 import { apiClient } from '../api/apiClient';
 import { describeError } from '../api/describeError';
-import { useApiForm } from '../api/useApiForm';
+import { ApiForm } from '../forms/ApiForm';
+import { FormTextField } from '../forms/FormFields';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { TextField } from '../ui/TextField';
@@ -28,32 +29,26 @@ interface CodeFormProps {
 
 export function CodeForm({ flow, credentials, resendCode, onBack }: CodeFormProps): ReactNode {
   const resend = useMutation({ mutationFn: resendCode });
-  const {
-    formProps,
-    register,
-    formState: { errors, isSubmitting },
-  } = useApiForm({
-    schema: codeFormSchema,
-    defaultValues: { code: '' },
-    submitValues: ({ code }) =>
-      apiClient.sendRequest(flow.confirmEndpoint, { body: { ...credentials, code } }).then(startSession),
-  });
 
   return (
-    <form {...formProps}>
-      <TextField
-        label="Code"
-        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Look in your spam folder too.`}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        error={errors.code?.message}
-        {...register('code')}
-      />
-      <ErrorText message={errors.root?.message} />
-      <Button type="submit" variant="primary" isBusy={isSubmitting}>
-        {flow.confirmLabel}
-      </Button>
+    <>
+      <ApiForm
+        schema={codeFormSchema}
+        defaultValues={{ code: '' }}
+        submitLabel={flow.confirmLabel}
+        submitValues={({ code }) =>
+          apiClient.sendRequest(flow.confirmEndpoint, { body: { ...credentials, code } }).then(startSession)
+        }
+      >
+        <FormTextField
+          name="code"
+          label="Code"
+          hint={`It works for ${CODE_LIFETIME_MINUTES} minutes. Look in your spam folder too.`}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
+      </ApiForm>
       <div className={styles.alternatives}>
         <Button isBusy={resend.isPending} onClick={() => resend.mutate()}>
           Send a new code
@@ -62,6 +57,6 @@ export function CodeForm({ flow, credentials, resendCode, onBack }: CodeFormProp
       </div>
       {resend.isSuccess && <p role="status">A new code is on its way.</p>}
       {resend.isError && <ErrorText message={describeError(resend.error)} />}
-    </form>
+    </>
   );
 }

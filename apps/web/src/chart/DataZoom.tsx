@@ -3,7 +3,6 @@ import {
   getFullViewport,
   getTimeAtFraction,
   MIN_VIEWPORT_SPAN_MS,
-  type TimeRange,
 } from '@engine-telemetry/core/chart/viewport';
 import { DataZoomComponent, type DataZoomComponentOption } from 'echarts/components';
 import { use as registerExtensions } from 'echarts/core';

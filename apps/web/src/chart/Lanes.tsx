@@ -6,14 +6,14 @@ import { useLoadState, useOpenDrive, useViewState } from '../driveView/openDrive
 import { useUnits } from '../preferences/usePreferences';
 import { useTheme } from '../theme/useTheme';
 import type { Size } from '../ui/useElementSize';
+import { getChartSource } from './getChartSource';
 import { LaneHeaders } from './LaneHeaders';
 import { Plot } from './Plot';
 import { SelectionBand } from './SelectionBand';
 import { TimeCursor } from './TimeCursor';
 
 export function Lanes({ width, height }: Size): ReactNode {
-  const { drive, overview, alertEvents } = useOpenDrive().detail;
-  const { sampleCount } = drive;
+  const { detail } = useOpenDrive();
   const viewport = useViewState((state) => state.viewport);
   const laneKeys = useViewState((state) => state.laneKeys);
   const samples = useLoadState((state) => getSamplesToDraw(state, viewport, width));
@@ -21,19 +21,8 @@ export function Lanes({ width, height }: Size): ReactNode {
   const theme = useTheme();
 
   const chart = useMemo(
-    () =>
-      buildLaneChart({
-        sampleCount,
-        overview: overview.minMax,
-        samples,
-        alertEvents,
-        laneKeys,
-        viewport,
-        width,
-        height,
-        units,
-      }),
-    [sampleCount, overview, samples, alertEvents, laneKeys, viewport, width, height, units],
+    () => buildLaneChart({ ...getChartSource(detail), samples, laneKeys, viewport, width, height, units }),
+    [detail, samples, laneKeys, viewport, width, height, units],
   );
   const option = useMemo(() => buildLanesOption(chart, theme), [chart, theme]);
 

@@ -6,6 +6,7 @@ import { useOpenDrive, useViewState } from '../driveView/openDrive';
 import { useTheme } from '../theme/useTheme';
 import { useHasPainted } from '../ui/useHasPainted';
 import styles from './ChartCard.module.css';
+import { getChartSource } from './getChartSource';
 import { LazyDataZoom } from './LazyDataZoom';
 import { Plot } from './Plot';
 
@@ -24,18 +25,13 @@ function ViewportWindow({ sampleCount, width }: { sampleCount: number; width: nu
 
 /** The whole drive, with the viewport as a window that a dataZoom slider moves and resizes. */
 export function OverviewStrip({ width }: { width: number }): ReactNode {
-  const { drive, overview, alertEvents } = useOpenDrive().detail;
-  const { sampleCount } = drive;
+  const { detail } = useOpenDrive();
   const theme = useTheme();
   const hasPainted = useHasPainted();
 
   const plotOption = useMemo(
-    () =>
-      buildOverviewStripOption(
-        { sampleCount, overview: overview.minMax, alertEvents, width, height: HEIGHT },
-        theme,
-      ),
-    [sampleCount, overview, alertEvents, width, theme],
+    () => buildOverviewStripOption({ ...getChartSource(detail), width, height: HEIGHT }, theme),
+    [detail, width, theme],
   );
 
   return (
@@ -46,7 +42,7 @@ export function OverviewStrip({ width }: { width: number }): ReactNode {
       aria-label="Overview of the whole drive"
     >
       {hasPainted && <Plot option={plotOption} width={width} height={HEIGHT} />}
-      <ViewportWindow sampleCount={sampleCount} width={width} />
+      <ViewportWindow sampleCount={detail.drive.sampleCount} width={width} />
       <LazyDataZoom type="slider" width={width} height={HEIGHT} />
     </div>
   );

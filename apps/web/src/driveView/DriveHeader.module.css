@@ -33,6 +33,12 @@
 
 @media (width >= 1240px) {
   .header {
-    grid-template-columns: minmax(0, 1fr) clamp(520px, 42vw, 760px) 380px;
+    grid-template-columns: minmax(0, 1fr) clamp(520px, 39vw, 760px) 380px;
+
+    :is(h1, h1 + p) {
+      overflow: hidden;
+      text-overflow: ellipsis;
+      white-space: nowrap;
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { canComparePulls } from '@engine-telemetry/core/chart/pullComparison';
 import { describeChecks } from '@engine-telemetry/core/drives/highlights/describeChecks';
 import {
   describeHighlight,
@@ -5,7 +6,6 @@ import {
 } from '@engine-telemetry/core/drives/highlights/describeHighlight';
 import {
   HIGHLIGHT_KINDS,
-  isPull,
   type Highlight,
   type HighlightKind,
 } from '@engine-telemetry/core/drives/highlights/highlight';
@@ -76,7 +76,7 @@ export function Highlights(): ReactNode {
     <section className={styles.section} aria-label="Highlights">
       <div className={styles.header}>
         <h2 className={text.label}>Highlights</h2>
-        {highlights.some(isPull) && <ComparePullsButton />}
+        {canComparePulls(overview) && <ComparePullsButton />}
       </div>
       <ul className={styles.list}>
         {noProblemsText && (

@@ -14,7 +14,6 @@ import { ItemText } from '../ui/ItemText';
 import surfaces from '../ui/surfaces.module.css';
 import table from '../ui/table.module.css';
 import { useLoadState, useOpenDrive, useViewState } from './openDrive';
-import styles from './SelectionCard.module.css';
 import { getSelectedSamples, getSelectedTimes, zoomToSelection } from './viewState';
 
 const STATISTIC_KEYS = ['min', 'mean', 'max'] as const;
@@ -32,7 +31,7 @@ export function SelectionCard(): ReactNode {
   const isLoaded = isRangeLoaded(loadState, times);
 
   return (
-    <section className={styles.card} aria-label="Selected range" aria-busy={!isLoaded}>
+    <section className={surfaces.card} aria-label="Selected range" aria-busy={!isLoaded}>
       <div className={surfaces.row}>
         <ItemText
           title={`${formatElapsedTenths(times.startMs)} to ${formatElapsedTenths(times.endMs)}`}

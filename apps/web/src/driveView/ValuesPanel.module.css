@@ -60,3 +60,10 @@
     margin-bottom: -8px;
   }
 }
+
+/* A short sidebar has room for the values or for the figures of a selection, but not for both. */
+@media (width >= 960px) and (height < 880px) {
+  .withSelection {
+    display: none;
+  }
+}

@@ -1,6 +1,7 @@
 import { getRecordedChannels, toggleLaneKey } from '@engine-telemetry/core/chart/chartChannels';
 import { CHANNELS, type ChannelKey } from '@engine-telemetry/core/telemetry/channels';
 import { formatChannelValue, getDisplayUnit } from '@engine-telemetry/core/telemetry/units';
+import { clsx } from 'clsx';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -17,6 +18,7 @@ export function ValuesPanel(): ReactNode {
   const { detail, viewStore } = useOpenDrive();
   const { mainKeys, extraKeys } = getRecordedChannels(detail.overview.minMax);
   const laneKeys = useViewState((state) => state.laneKeys);
+  const hasSelection = useViewState((state) => state.selection !== null);
   const values = useCursorValues();
   const units = useUnits();
 
@@ -42,7 +44,7 @@ export function ValuesPanel(): ReactNode {
   }
 
   return (
-    <section aria-label="Values at the cursor">
+    <section className={clsx(hasSelection && styles.withSelection)} aria-label="Values at the cursor">
       <div className={styles.grid}>{mainKeys.map(renderTile)}</div>
       {extraKeys.length > 0 && (
         <details className={styles.more}>

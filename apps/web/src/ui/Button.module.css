@@ -33,6 +33,7 @@
 
 .secondary {
   background: var(--color-surfaceRaised);
+  box-shadow: inset 0 0 0 1px light-dark(var(--color-border), transparent);
 
   &:hover:enabled {
     background: var(--color-border);

@@ -8,7 +8,9 @@ export function PageTitle({ title, subtitle }: { title: string; subtitle?: strin
   return (
     <div>
       <title>{`${title} · Engine Telemetry`}</title>
-      <h1 className={styles.title}>{title}</h1>
+      <h1 className={styles.title} title={title}>
+        {title}
+      </h1>
       {subtitle && <p className={text.secondary}>{subtitle}</p>}
     </div>
   );
