@@ -16,12 +16,20 @@ import { SimulatorControls } from './controls/SimulatorControls';
 import { createDevAccountServices } from './devAccountServices';
 import { DEV_OPTIONS } from './devOptions';
 import { downloadInBrowser } from './fakes/downloadInBrowser';
-import { createFakeFileExporter } from './fakes/fakeFileExporter';
+import { createFakeFileExporter, type SharedFile } from './fakes/fakeFileExporter';
 import { FakeRouteMap } from './fakes/FakeRouteMap';
 import { createFakeSystemUi } from './fakes/fakeSystemUi';
 import { createSimulatedServices } from './simulatedServices';
 import { useDevHandle } from './useDevHandle';
 
+function shareOnDevice({ fileName, mimeType, text }: SharedFile): void {
+  const file = createExpoFileExporter().createFile(fileName, mimeType);
+  file.appendText(text);
+  file.shareFile().catch(console.error);
+}
+
+const isBrowser = Platform.OS === 'web';
+const nativeSystemUi = createNativeSystemUi();
 const clock = createSystemClock();
 // Rows that synced to the in-memory fakes must not look synced to the real server.
 const databaseFileName = DEV_OPTIONS.serverUrl === undefined ? 'dev-without-server.db' : 'dev.db';
@@ -34,9 +42,9 @@ const services = {
   createUuid: randomUUID,
   openSqlDatabase: () => openExpoSqlDatabase(databaseFileName),
   reportError: console.error,
-  fileExporter: Platform.OS === 'web' ? createFakeFileExporter(downloadInBrowser) : createExpoFileExporter(),
+  fileExporter: createFakeFileExporter(isBrowser ? downloadInBrowser : shareOnDevice),
   RouteMap: FakeRouteMap,
-  systemUi: { ...createFakeSystemUi(), copyText: createNativeSystemUi().copyText },
+  systemUi: isBrowser ? { ...createFakeSystemUi(), copyText: nativeSystemUi.copyText } : nativeSystemUi,
 };
 
 function DevTools({ children }: { children: ReactNode }): ReactNode {
