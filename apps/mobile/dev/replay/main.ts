@@ -7,7 +7,7 @@ runReplayCommand(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd()).t
       console.error(`replay: ignored unknown columns: ${unknownColumnNames.join(', ')}`);
   },
   (error: Error) => {
-    console.error(`replay: ${error.message}`);
+    console.error(`replay: ${error.message.replaceAll('\n', ' ')}`);
     process.exitCode = 1;
   },
 );

@@ -92,6 +92,7 @@ it('rejects a file above the size limit', async () => {
 
 it.each([
   [['input.csv'], 'usage: '],
+  [['.', '--output-directory', 'output'], 'is a directory; expected a CSV file'],
   [['drive-1.csv', '--output-directory', '.'], 'the output would overwrite drive-1.csv'],
 ])('rejects the arguments %j', async (args, expectedMessage) => {
   await expect(runReplayCommand(args, directory)).rejects.toThrow(expectedMessage);

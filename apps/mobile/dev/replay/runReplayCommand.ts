@@ -37,7 +37,9 @@ export async function runReplayCommand(
   workingDirectory: string,
 ): Promise<{ unknownColumnNames: string[] }> {
   const { inputPath, outputDirectory } = parsePaths(args, workingDirectory);
-  checkInputSize((await stat(inputPath)).size);
+  const inputStats = await stat(inputPath);
+  if (inputStats.isDirectory()) throw new InputError(`${inputPath} is a directory; expected a CSV file`);
+  checkInputSize(inputStats.size);
   const { rows, unknownColumnNames } = parseReplayInput(await readFile(inputPath, 'utf8'));
   await mkdir(outputDirectory, { recursive: true });
   await writeReplayOutput(await replayRows(rows), outputDirectory);
