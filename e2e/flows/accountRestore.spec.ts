@@ -42,8 +42,9 @@ test('a drive recorded before sign-up comes back on a second phone', async ({
   await expect(page.getByText('Check your e-mail')).toBeVisible();
   await forms.fillField('6-digit code', server.mailer.getLatestCode('driver@example.com'));
   await forms.pressButton('Add to account');
-  await phone.openRoute('/history');
-  await expect(page.getByText('Synced', { exact: true }).filter({ visible: true }).first()).toBeVisible();
+  await expect
+    .poll(() => phone.runInApp(({ runtime }, id) => runtime.driveRepository.findDrive(id), driveId))
+    .toMatchObject({ syncState: 'synced' });
 
   const secondPhone = createPhone(await browser.newPage(), phonePreviewUrl);
   await secondPhone.launchApp({ serverUrl: server.url });

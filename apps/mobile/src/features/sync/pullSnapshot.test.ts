@@ -103,6 +103,7 @@ describe('pullSnapshot', () => {
 
     await phone.syncNow();
 
+    expect(phone.requests.sentMethodNames).toEqual(['getSnapshot']);
     expect(await phone.runtime.vehicleRepository.listVehicles()).toEqual([]);
     expect(await phone.findDrive(driveId)).toMatchObject({ vehicleId: null, hasLocalSamples: true });
   });

@@ -123,3 +123,21 @@ describe('deleting a synced drive while offline', () => {
     expect(screen.queryByText('1 deleted item still online')).toBeNull();
   });
 });
+
+describe('sharing a drive that has no online copy', () => {
+  it.each([
+    { ownerId: null, buttonName: 'Add', expectedText: 'Add 1 drive to your account?' },
+    { ownerId: 'another-user', buttonName: 'Account', expectedText: 'Sign out' },
+  ])('leads to "$expectedText" for ownerId $ownerId', async ({ ownerId, buttonName, expectedText }) => {
+    const app = await renderSyncApp({
+      url: '/history',
+      prepare: (phone) => phone.storeDrive({ row: { owner_id: ownerId } }),
+    });
+    await app.pressButton('Open Track session');
+    await app.pressButton('Share link');
+
+    await app.pressButton(buttonName);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
