@@ -1,7 +1,7 @@
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { DriveOverview } from '@engine-telemetry/core/drives/driveOverview';
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
-import { getChunkCount, getDurationMs } from '@engine-telemetry/core/drives/sampleTiming';
+import { getDurationMs } from '@engine-telemetry/core/drives/sampleTiming';
 
 import type { Database } from './database';
 import { writeChunk, writeOverview } from './driveContents';
@@ -19,7 +19,8 @@ export interface RecordingRepository {
   createDrive: (drive: NewDrive) => Promise<void>;
   /** Replaces an earlier version of the chunk. */
   saveChunk: (driveId: string, chunkIndex: number, chunk: SampleChunk) => Promise<void>;
-  /** Ends the drive, which makes it visible in History, and deletes the chunks beyond its `sampleCount`. */
+  deleteChunksAfter: (driveId: string, lastChunkIndex: number) => Promise<void>;
+  /** Ends the drive, which makes it visible in History. */
   saveResult: (result: DriveResult) => Promise<void>;
   /** `lastChunkIndex` is null for a drive without a stored chunk. */
   listUnfinishedDrives: () => Promise<{ id: string; lastChunkIndex: number | null }[]>;
@@ -42,12 +43,17 @@ export function createRecordingRepository(database: Database): RecordingReposito
         writeChunk(transaction, driveId, chunkIndex, chunk),
       ),
 
+    async deleteChunksAfter(driveId, lastChunkIndex) {
+      await database.runTransaction(['drive_samples'], (transaction) =>
+        transaction.runStatement('DELETE FROM drive_samples WHERE drive_id = ? AND chunk_index > ?', [
+          driveId,
+          lastChunkIndex,
+        ]),
+      );
+    },
+
     saveResult: ({ id, state, sampleCount, summary, overview }) =>
       database.runTransaction(['drives', 'drive_overviews', 'drive_samples'], async (transaction) => {
-        await transaction.runStatement('DELETE FROM drive_samples WHERE drive_id = ? AND chunk_index >= ?', [
-          id,
-          getChunkCount(sampleCount),
-        ]);
         const durationMs = getDurationMs(sampleCount);
         const hasRoute = overview.route.length > 0;
         await transaction.runStatement(

@@ -9,6 +9,7 @@ import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import { createAlarm, type Alarm } from './alarm';
 import { startAlertDelivery } from './alertDelivery';
 import { createAlertMonitor, type AlertMonitor } from './alertMonitor';
+import { startAlertRecording } from './alertRecording';
 import { createAlertSignals, type AlertSignals } from './alertSignals';
 import { startDataLossWarning } from './dataLossWarning';
 import { startNotificationPrompt } from './notificationPrompt';
@@ -42,6 +43,7 @@ export function startAlerts(dependencies: Dependencies): AlertRuntime {
   const alertMonitor = createAlertMonitor({ ...dependencies, alarm, oilPressureSensor });
   const testAlert = createTestAlert({ ...dependencies, alarm, alertSignals });
   startAlertDelivery({ ...dependencies, alertMonitor, alertSignals });
+  startAlertRecording({ ...dependencies, alertMonitor });
   startDataLossWarning({ ...dependencies, alertSignals });
   startNotificationPrompt(dependencies);
   return { alarm, alertMonitor, alertSignals, testAlert };

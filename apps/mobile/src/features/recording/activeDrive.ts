@@ -3,7 +3,7 @@ import type { Preferences } from '../preferences/preferences';
 import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import { getDefaultDriveName } from './defaultDriveName';
 import { createDriveSampler, type DriveSampler } from './driveSampler';
-import { createDriveWriter, type WriteObserver } from './driveWriter';
+import { createDriveWriter, type DriveWriter, type WriteObserver } from './driveWriter';
 import type { StorageDependencies } from './finishDrive';
 
 export interface DriveDependencies extends StorageDependencies, Pick<Services, 'createUuid'> {
@@ -19,7 +19,11 @@ export interface DriveStart {
   startTimeMs: number;
 }
 
-export interface ActiveDrive extends DriveStart, Pick<DriveSampler, 'takeSamplesBefore' | 'addPosition'> {
+export interface ActiveDrive
+  extends
+    DriveStart,
+    Pick<DriveSampler, 'takeSamplesBefore' | 'addPosition'>,
+    Pick<DriveWriter, 'addAlertEvent' | 'addOngoingAlert'> {
   id: string;
   /** Drops the samples after `endTimeMs`. Resolves with `id`, or with null when the drive is not stored yet. */
   completeDrive: (endTimeMs: number) => Promise<string | null>;
@@ -47,6 +51,8 @@ export function startActiveDrive(
     startTimeMs,
     takeSamplesBefore: sampler.takeSamplesBefore,
     addPosition: sampler.addPosition,
+    addAlertEvent: writer.addAlertEvent,
+    addOngoingAlert: writer.addOngoingAlert,
     async completeDrive(endTimeMs) {
       const isStored = await writer.completeDrive(sampler.takeFinalSamples(endTimeMs));
       return isStored ? drive.id : null;

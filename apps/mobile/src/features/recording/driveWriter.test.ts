@@ -46,6 +46,32 @@ describe('a killed app', () => {
 
     expect(await restartedApp.listDrives()).toMatchObject([{ state: 'interrupted', sampleCount: 600 }]);
   });
+
+  it('keeps no empty tail when it is killed while the totals are computed', async () => {
+    const app = await startRecordedDrive();
+    await app.sendReadings(READINGS, 5_000);
+    app.clock.yieldToEventLoop = () => new Promise(() => {});
+    await app.clock.advanceTime(10 * MINUTE_MS);
+
+    const restartedApp = await app.restartApp();
+
+    expect(await restartedApp.listDrives()).toMatchObject([{ state: 'interrupted', sampleCount: 50 }]);
+  });
+
+  it('leaves no short chunk before another when a slow write spans their boundary', async () => {
+    const app = await startRecordedDrive();
+    await app.sendReadings(READINGS, 59_000);
+    const { saveChunk } = app.runtime.recordingRepository;
+    jest.spyOn(app.runtime.recordingRepository, 'saveChunk').mockImplementationOnce(async (...args) => {
+      await saveChunk(...args);
+      await new Promise<void>((resolve) => app.clock.startTimeout(resolve, 1_000));
+    });
+    await app.sendReadings(READINGS, 1_200);
+
+    const restartedApp = await app.restartApp();
+
+    expect(await restartedApp.listDrives()).toMatchObject([{ sampleCount: 592 }]);
+  });
 });
 
 describe('full storage', () => {

@@ -1,7 +1,8 @@
 /**
- * Buffers the samples of one drive and writes them to SQLite. A chunk stays in memory until it is full and
- * written, so memory holds one chunk while writes succeed, and a failed write loses nothing.
+ * Buffers the samples and alert events of one drive and writes them to SQLite. A chunk stays in memory until it is
+ * full and written, so memory holds one chunk while writes succeed, and a failed write loses nothing.
  */
+import type { AlertEvent } from '@engine-telemetry/core/alerts/alertEvent';
 import { appendSample, attachPosition, type GpsPosition } from '@engine-telemetry/core/drives/chunkBuilder';
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { SAMPLES_PER_CHUNK } from '@engine-telemetry/core/drives/sampleTiming';
@@ -25,6 +26,9 @@ export interface DriveWriter {
   addSample: (values: TelemetryValues) => void;
   /** The sample at `sampleIndex` may be written already, or not yet added. */
   addPosition: (sampleIndex: number, position: GpsPosition) => void;
+  addAlertEvent: (event: AlertEvent) => void;
+  /** Adds an alert that fired before this drive to its summary and highlights, and stores no event. */
+  addOngoingAlert: (alert: AlertEvent) => void;
   /** Resolves with whether the first attempt succeeded. After a failure it retries until one does. */
   completeDrive: (keptSampleCount: number) => Promise<boolean>;
 }
@@ -37,6 +41,8 @@ export function createDriveWriter(
   const mutex = new Mutex();
   const bufferedChunks = new Map<number, SampleChunk>();
   const pendingPositions = new Map<number, GpsPosition>();
+  const unwrittenAlertEvents = new Set<AlertEvent>();
+  const ongoingAlerts: AlertEvent[] = [];
   let sampleCount = 0;
   let unwrittenSampleCount = 0;
   let hasDriveRow = false;
@@ -56,8 +62,13 @@ export function createDriveWriter(
   async function writeBuffers(): Promise<void> {
     if (!hasDriveRow) await storage.recordingRepository.createDrive(drive);
     hasDriveRow = true;
+    for (const event of unwrittenAlertEvents) {
+      await storage.alertEventRepository.saveAlertEvent({ ...event, driveId: drive.id });
+      unwrittenAlertEvents.delete(event);
+    }
     await attachPendingPositions();
-    for (const [chunkIndex, chunk] of bufferedChunks) {
+    // A copy, because a chunk that starts during this loop must not be stored before its predecessor is stored full.
+    for (const [chunkIndex, chunk] of [...bufferedChunks]) {
       // Read before the write, because samples can be added while it is in progress.
       const isFull = chunk.sampleCount === SAMPLES_PER_CHUNK;
       await storage.recordingRepository.saveChunk(drive.id, chunkIndex, chunk);
@@ -91,7 +102,11 @@ export function createDriveWriter(
   async function completeDrive(keptSampleCount: number): Promise<boolean> {
     const isComplete = await attemptWrite(async () => {
       await writeBuffers();
-      await finishDrive(storage, { id: drive.id, state: 'complete', sampleCount: keptSampleCount });
+      await finishDrive(
+        storage,
+        { id: drive.id, state: 'complete', sampleCount: keptSampleCount },
+        ongoingAlerts,
+      );
     });
     if (!isComplete)
       storage.clock.startTimeout(() => void completeDrive(keptSampleCount), COMPLETION_RETRY_DELAY_MS);
@@ -104,6 +119,11 @@ export function createDriveWriter(
     getSampleCount: () => sampleCount,
     addSample,
     addPosition: (sampleIndex, position) => pendingPositions.set(sampleIndex, position),
+    addAlertEvent(event) {
+      unwrittenAlertEvents.add(event);
+      void attemptWrite(writeBuffers);
+    },
+    addOngoingAlert: (alert) => ongoingAlerts.push(alert),
     completeDrive,
   };
 }

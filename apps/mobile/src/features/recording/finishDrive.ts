@@ -1,3 +1,4 @@
+import type { AlertEvent } from '@engine-telemetry/core/alerts/alertEvent';
 import { truncateChunk } from '@engine-telemetry/core/drives/chunkBuilder';
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
@@ -29,12 +30,15 @@ export async function readStoredChunk(
   return chunk ?? null;
 }
 
-async function truncateLastChunk(
+async function truncateSamples(
   storage: StorageDependencies,
   driveId: string,
   sampleCount: number,
 ): Promise<void> {
   const chunkIndex = getChunkCount(sampleCount) - 1;
+  // Later chunks go first, so that an app killed between the two writes leaves no short chunk before them.
+  await storage.recordingRepository.deleteChunksAfter(driveId, chunkIndex);
+
   const chunkSampleCount = getChunkSampleCount(chunkIndex, sampleCount);
   const chunk = await readStoredChunk(storage, driveId, chunkIndex);
   if (chunk === null || chunk.sampleCount <= chunkSampleCount) return;
@@ -46,12 +50,13 @@ async function truncateLastChunk(
 export async function finishDrive(
   storage: StorageDependencies,
   { id, state, sampleCount }: Pick<Drive, 'id' | 'state' | 'sampleCount'>,
+  ongoingAlerts: AlertEvent[] = [],
 ): Promise<void> {
-  await truncateLastChunk(storage, id, sampleCount);
+  await truncateSamples(storage, id, sampleCount);
   const { summary, overview } = await summarizeDrive({
     sampleCount,
     readChunks: storage.driveRepository.createChunkReader(id),
-    alertEvents: await storage.alertEventRepository.listAlertEvents(id),
+    alertEvents: [...ongoingAlerts, ...(await storage.alertEventRepository.listAlertEvents(id))],
     yieldToEventLoop: storage.clock.yieldToEventLoop,
   });
   await storage.recordingRepository.saveResult({ id, state, sampleCount, summary, overview });

@@ -17,7 +17,7 @@ const TICK_INTERVAL_MS = 200;
 const INACTIVITY_TIMEOUT_MS = 10 * 60_000;
 
 /** Every `timeMs` is monotonic. */
-export interface Recorder {
+export interface Recorder extends Pick<ActiveDrive, 'addAlertEvent' | 'addOngoingAlert'> {
   store: StoreApi<RecorderState>;
   /** The recording stops by itself once `shouldStop` returns true. It has no effect unless the status is `idle`. */
   startRecording: (options?: { shouldStop: (timeMs: number) => boolean }) => void;
@@ -118,6 +118,8 @@ export function createRecorder(dependencies: Dependencies): Recorder {
       if (hasMoved(position)) registerActivity(timeMs);
       drive?.addPosition(position, timeMs);
     },
+    addAlertEvent: (event) => drive?.addAlertEvent(event),
+    addOngoingAlert: (alert) => drive?.addOngoingAlert(alert),
     getDrivePosition: (timeMs) => drive && { driveId: drive.id, elapsedMs: getElapsedMs(drive, timeMs) },
   };
 }
