@@ -10,6 +10,7 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
   let isInForeground = true;
   return {
     isInForeground: () => isInForeground,
+    isVisible: () => isInForeground,
     subscribeToForeground: foregroundChanges.subscribe,
     setInForeground(value) {
       isInForeground = value;

@@ -5,6 +5,7 @@ import type { AppLifecycle } from '../services/appLifecycle';
 export function createNativeAppLifecycle(): AppLifecycle {
   return {
     isInForeground: () => AppState.currentState === 'active',
+    isVisible: () => AppState.currentState !== 'background',
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
       return () => subscription.remove();

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useStoreWhileVisible } from '../../ui/screenVisibility';
 import { usePreference } from '../preferences/usePreference';
 import { formatAlertTitle } from './alertText';
 import { TEST_ALERT_TITLE } from './testAlert';
@@ -12,7 +13,7 @@ export function useAlertBannerTitles(): string[] {
   const units = usePreference('units');
   const activeAlerts = useStore(alertMonitor.store, (state) => state.activeAlerts);
   const isTestActive = useStore(testAlert.store, (state) => state.isActive);
-  const titles = useStore(
+  const titles = useStoreWhileVisible(
     liveGauges.store,
     useShallow(({ gauges }) =>
       activeAlerts.flatMap(({ channel }) => {

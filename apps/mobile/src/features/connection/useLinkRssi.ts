@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { useServices } from '../../services/ServicesContext';
+import { useIsScreenVisible } from '../../ui/screenVisibility';
 import type { ConnectionState } from './connectionState';
 import { useConnectionState } from './useConnectionState';
 
@@ -12,14 +12,14 @@ function selectLinkedId({ status, hint, rememberedInterface }: ConnectionState):
   return isLinked ? rememberedInterface?.id : undefined;
 }
 
-/** Returns the signal strength of the link in dBm, or null without a link. Polls while the screen is focused. */
+/** Returns the signal strength of the link in dBm, or null without a link. Polls while the screen is visible. */
 export function useLinkRssi(): number | null {
   const { bluetoothAdapter } = useServices();
   const peripheralId = useConnectionState(selectLinkedId);
   const query = useQuery({
     queryKey: ['linkRssi', peripheralId],
     queryFn: peripheralId === undefined ? skipToken : () => bluetoothAdapter.readRssiDbm(peripheralId),
-    enabled: useIsFocused(),
+    enabled: useIsScreenVisible(),
     refetchInterval: RSSI_INTERVAL_MS,
     gcTime: 0,
   });

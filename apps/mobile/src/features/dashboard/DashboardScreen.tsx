@@ -1,6 +1,6 @@
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,7 @@ import { AppLogo } from '../../ui/AppLogo';
 import { AppText } from '../../ui/AppText';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
+import { useIsScreenVisible } from '../../ui/screenVisibility';
 import { StateView } from '../../ui/StateView';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
 import { RecordBar } from '../recording/RecordBar';
@@ -19,17 +20,20 @@ import { TileGrid } from './TileGrid';
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 const MAX_COMPACT_HEIGHT = 700;
 
-function useKeepAwakeWhileFocused(): void {
+/** Android cannot release the lock once its activity is destroyed, and then ignores the next activity's request. */
+function useKeepAwakeWhileVisible(): void {
   const { systemUi, reportError } = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      function setKeepAwake(isEnabled: boolean): void {
-        systemUi.setKeepAwake(isEnabled).catch((error: unknown) => reportError('setKeepAwake', error));
-      }
-      setKeepAwake(true);
-      return () => setKeepAwake(false);
-    }, [systemUi, reportError]),
-  );
+  const isVisible = useIsScreenVisible();
+
+  useEffect(() => {
+    function setKeepAwake(isEnabled: boolean): void {
+      systemUi.setKeepAwake(isEnabled).catch((error: unknown) => reportError('setKeepAwake', error));
+    }
+
+    if (!isVisible) return;
+    setKeepAwake(true);
+    return () => setKeepAwake(false);
+  }, [isVisible, systemUi, reportError]);
 }
 
 function DisclaimerFooter(): ReactNode {
@@ -41,7 +45,7 @@ function DisclaimerFooter(): ReactNode {
 }
 
 function GaugeDashboard(): ReactNode {
-  useKeepAwakeWhileFocused();
+  useKeepAwakeWhileVisible();
   const { height } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const isLandscapePhone = isWide && height <= MAX_LANDSCAPE_PHONE_HEIGHT;

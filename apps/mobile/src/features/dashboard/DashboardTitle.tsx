@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
+import { useStoreWhileVisible } from '../../ui/screenVisibility';
 import { Touchable } from '../../ui/Touchable';
 import { useVehicles } from '../vehicles/useVehicles';
 import { getStatusMessage } from './statusMessage';
@@ -14,8 +15,8 @@ import { useSecondsUntil } from './useSecondsUntil';
 /** The vehicle's name, or the message that takes its position. */
 export function DashboardTitle(): ReactNode {
   const runtime = useRuntime();
-  const connection = useStore(runtime.connection.store);
-  const faultFlags = useStore(runtime.liveGauges.store, (state) => state.faultFlags);
+  const connection = useStoreWhileVisible(runtime.connection.store, (state) => state);
+  const faultFlags = useStoreWhileVisible(runtime.liveGauges.store, (state) => state.faultFlags);
   const isRecording = useStore(runtime.recorder.store, (state) => state.status === 'recording');
   const secondsUntilRetry = useSecondsUntil(connection.nextRetryTimeMs);
   const vehicle = useVehicles().data?.find(({ id }) => id === connection.rememberedInterface?.vehicleId);

@@ -3,10 +3,10 @@ import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useStoreWhileVisible } from '../../ui/screenVisibility';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { usePreference } from '../preferences/usePreference';
@@ -32,7 +32,7 @@ interface GaugeTileProps {
 export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: GaugeTileProps): ReactNode {
   const units = usePreference('units');
   const alertSettings = usePreference('alertSettings');
-  const content = useStore(
+  const content = useStoreWhileVisible(
     useRuntime().liveGauges.store,
     useShallow(({ gauges }) => getTileContent(channelKey, gauges[channelKey], units, alertSettings)),
   );

@@ -1,6 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
+import { useStoreWhileVisible } from '../../ui/screenVisibility';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -11,7 +12,7 @@ export function useSecondsUntil(targetTimeMs: number | null): number | null {
     (listener: () => void) => clock.startInterval(listener, POLL_INTERVAL_MS),
     [clock],
   );
-  return useSyncExternalStore(subscribeToTime, () =>
-    targetTimeMs === null ? null : Math.max(1, Math.ceil((targetTimeMs - clock.getMonotonicMs()) / 1_000)),
+  return useStoreWhileVisible({ getState: clock.getMonotonicMs, subscribe: subscribeToTime }, (timeMs) =>
+    targetTimeMs === null ? null : Math.max(1, Math.ceil((targetTimeMs - timeMs) / 1_000)),
   );
 }

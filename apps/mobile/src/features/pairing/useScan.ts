@@ -1,31 +1,24 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { useServices } from '../../services/ServicesContext';
+import { useIsScreenVisible } from '../../ui/screenVisibility';
 import type { ScanState } from '../connection/scanner';
 import { useConnectionState } from '../connection/useConnectionState';
 import { useLinkRssi } from '../connection/useLinkRssi';
 
-/** Scans while the screen is focused and the app is in the foreground. */
+/** Scans while the screen is visible. */
 export function useScan(): ScanState {
   const { scanner } = useRuntime().connection;
-  const { appLifecycle } = useServices();
-  const isInForeground = useSyncExternalStore(
-    appLifecycle.subscribeToForeground,
-    appLifecycle.isInForeground,
-  );
+  const isVisible = useIsScreenVisible();
   const scanState = useStore(scanner.store);
   const rememberedInterface = useConnectionState((state) => state.rememberedInterface);
   const rssiDbm = useLinkRssi();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isInForeground) scanner.startScan();
-      return scanner.stopScan;
-    }, [scanner, isInForeground]),
-  );
+  useEffect(() => {
+    if (isVisible) scanner.startScan();
+    return scanner.stopScan;
+  }, [scanner, isVisible]);
 
   if (rememberedInterface === null || rssiDbm === null) return scanState;
 

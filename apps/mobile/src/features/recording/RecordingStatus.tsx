@@ -6,11 +6,11 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { useStoreWhileVisible } from '../../ui/screenVisibility';
 import { createThemedStyles } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
@@ -45,7 +45,10 @@ function StatusMessage({ icon, color, title, detail }: StatusMessageProps): Reac
 /** The left part of `RecordBar`: elapsed time and sample count, or what needs the driver's attention. */
 export function RecordingStatus(): ReactNode {
   const styles = useStyles();
-  const { status, elapsedMs, sampleCount, hasWriteError } = useStore(useRuntime().recorder.store);
+  const { status, elapsedMs, sampleCount, hasWriteError } = useStoreWhileVisible(
+    useRuntime().recorder.store,
+    (state) => state,
+  );
 
   if (hasWriteError) {
     const title = status === 'recording' ? "Can't save this drive" : 'Drive not saved yet';
