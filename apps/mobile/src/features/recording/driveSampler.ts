@@ -10,6 +10,8 @@ import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import type { DriveWriter } from './driveWriter';
 
 const GAP_TIMEOUT_MS = 1_000;
+/** Fixes at least this far apart are from a 1 Hz receiver, whose jitter can put two of them in one second. */
+const MIN_ONE_HERTZ_INTERVAL_MS = 850;
 const SAMPLES_PER_SECOND = 1_000 / SAMPLE_INTERVAL_MS;
 
 export interface DriveSampler {
@@ -17,7 +19,7 @@ export interface DriveSampler {
   takeSamplesBefore: (timeMs: number) => void;
   /** Takes the samples up to and including `timeMs`, and returns their total count. */
   takeFinalSamples: (timeMs: number) => number;
-  /** Attaches `position` to the sample nearest to `timeMs`, unless that second of the drive has one. */
+  /** Attaches `position` to the sample nearest to `timeMs`. Of a faster receiver, it keeps one fix a second. */
   addPosition: (position: GpsPosition, timeMs: number) => void;
 }
 
@@ -27,6 +29,7 @@ export function createDriveSampler(
   writer: DriveWriter,
 ): DriveSampler {
   const hasPositionBySecond = new Uint8Array(MAX_SAMPLE_COUNT / SAMPLES_PER_SECOND);
+  let previousFixTimeMs = -Infinity;
 
   function getFractionalIndex(timeMs: number): number {
     return (timeMs - startTimeMs) / SAMPLE_INTERVAL_MS;
@@ -51,8 +54,10 @@ export function createDriveSampler(
     addPosition(position, timeMs) {
       const sampleIndex = Math.round(getFractionalIndex(timeMs));
       const secondIndex = Math.floor(sampleIndex / SAMPLES_PER_SECOND);
-      if (sampleIndex < 0 || sampleIndex >= MAX_SAMPLE_COUNT || hasPositionBySecond[secondIndex] === 1)
-        return;
+      const isRedundant =
+        hasPositionBySecond[secondIndex] === 1 && timeMs - previousFixTimeMs < MIN_ONE_HERTZ_INTERVAL_MS;
+      previousFixTimeMs = timeMs;
+      if (sampleIndex < 0 || sampleIndex >= MAX_SAMPLE_COUNT || isRedundant) return;
       hasPositionBySecond[secondIndex] = 1;
       writer.addPosition(sampleIndex, position);
     },

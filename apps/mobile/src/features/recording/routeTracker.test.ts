@@ -41,6 +41,20 @@ describe('fixes', () => {
     ]);
   });
 
+  it('keeps every fix of a 1 Hz receiver that jitters around a whole second', async () => {
+    const app = await startRecordedDrive(WITH_GPS);
+    await app.clock.advanceTime(960);
+
+    app.emitFix({ lat: 1 });
+    await app.clock.advanceTime(980);
+    app.emitFix({ lat: 2 });
+
+    expect(await stopAndReadFixes(app)).toEqual([
+      [10, 1],
+      [19, 2],
+    ]);
+  });
+
   it('places a late batch by its timestamps, in chunks that are already written too', async () => {
     const app = await startRecordedDrive(WITH_GPS);
     await app.sendReadings({ rpm: 900 }, 130_000);
