@@ -48,7 +48,7 @@ it.each([
   [' \n', 'the file is empty'],
   ['time,rpm\n0,900', 'no header row has a t_ms column'],
   ['t_ms,rpm\n', 'the file has a header but no data rows'],
-  ['t_ms,rpm\n0,\n', 'no row has engine data'],
+  ['t_ms,rpm\n0,\n', 'no row has engine data or a position'],
   ['t_ms,revs\n0,900', 'the header must have either channel columns, such as rpm, or a hex column'],
   ['t_ms,rpm,RPM\n0,900,900', 'the header has two rpm columns'],
   ['t_ms,rpm,lat\n0,900,52', 'the header must have both lat and lon'],

@@ -22,7 +22,9 @@ type GetNumber = (columnName: string) => number | undefined;
 
 function checkColumns(columnNames: string[]): void {
   const hasChannels = columnNames.some((name) => CHANNEL_COLUMNS.includes(name));
-  if (hasChannels === columnNames.includes('hex')) {
+  const isRawCapture = columnNames.includes('hex');
+  const hasData = hasChannels || isRawCapture || columnNames.includes('lat');
+  if (!hasData || (hasChannels && isRawCapture)) {
     throw new InputError('the header must have either channel columns, such as rpm, or a hex column');
   }
   if (columnNames.includes('lat') !== columnNames.includes('lon')) {
@@ -92,6 +94,8 @@ export function parseReplayInput(text: string): { rows: ReplayRow[]; unknownColu
       position: readPosition(getNumber),
     };
   });
-  if (rows.every(({ bytes }) => bytes.length === 0)) throw new InputError('no row has engine data');
+  if (rows.every(({ bytes, position }) => bytes.length === 0 && position === null)) {
+    throw new InputError('no row has engine data or a position');
+  }
   return { rows, unknownColumnNames: table.unknownColumnNames };
 }

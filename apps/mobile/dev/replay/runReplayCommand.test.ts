@@ -43,6 +43,12 @@ it('records the route of a log that has coordinates', async () => {
   expect(readExportedRows('drive-1.csv')).toMatchObject([{ lat: '38.162849', lon: '-122.455605' }]);
 });
 
+it('records a log that has only coordinates', async () => {
+  await replayLines('t_ms,lat,lon', '0,38.162849,-122.455605');
+
+  expect(readExportedRows('drive-1.csv')).toMatchObject([{ rpm: '', lat: '38.162849' }]);
+});
+
 it('counts the decode errors of a raw capture', async () => {
   const report = await replayLines('t_ms,hex', '0,01a30d', '10,7a2bffff', '200,01a30d7a2b');
 
