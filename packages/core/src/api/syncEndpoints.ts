@@ -10,7 +10,7 @@ import { noContentSchema, type Endpoint } from './endpoint';
 import { idSchema } from './fields';
 import { createUrlIntegerSchema, driveParamsSchema, vehicleParamsSchema } from './urlFields';
 
-const MAX_ALERT_EVENT_COUNT = 10_000;
+export const MAX_ALERT_EVENT_COUNT = 10_000;
 
 /** All of an owner's metadata from one database snapshot. A drive appears once its upload is complete. */
 const syncSnapshotSchema = v.object({

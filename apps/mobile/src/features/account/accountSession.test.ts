@@ -178,4 +178,36 @@ describe('deleteAccount', () => {
 
     expect(await phone.findDrive(driveId)).toMatchObject(LOCAL_DRIVE);
   });
+
+  it('frees the drives on a phone that had signed out, once the same address signs in to a new account', async () => {
+    const { server, phone, driveId } = await createSyncedDriveFixture();
+    await phone.runtime.accountSession.signOut();
+    const otherPhone = await startSignedInPhone(server);
+    await otherPhone.runtime.accountSession.deleteAccount(OWNER_CREDENTIALS.password);
+    server.createAccount(OWNER_CREDENTIALS);
+
+    await phone.signIn();
+
+    expect(await phone.findDrive(driveId)).toMatchObject(LOCAL_DRIVE);
+  });
+
+  it('leaves the address nowhere in the preferences', async () => {
+    const { phone } = await createSyncFixture();
+
+    await phone.runtime.accountSession.deleteAccount(OWNER_CREDENTIALS.password);
+
+    expect(JSON.stringify(phone.runtime.preferences.store.getState())).not.toContain('owner@example.com');
+  });
+
+  it('keeps a drive that was uploading as a local one', async () => {
+    const { phone } = await createSyncFixture();
+    phone.requests.runDuring('putChunk', () =>
+      phone.runtime.accountSession.deleteAccount(OWNER_CREDENTIALS.password),
+    );
+
+    const driveId = await phone.storeDrive();
+    await phone.waitForSync();
+
+    expect(await phone.findDrive(driveId)).toMatchObject({ ownerId: null, syncState: 'local' });
+  });
 });

@@ -52,6 +52,8 @@ export function createAccountSession(dependencies: Dependencies): AccountSession
     isSessionExpired: false,
   }));
 
+  const getKnownAccounts = (): User[] => preferences.store.getState().knownAccounts;
+
   async function revokeToken(userId: string): Promise<void> {
     try {
       const token = await tokenStorage.readToken(userId);
@@ -63,13 +65,25 @@ export function createAccountSession(dependencies: Dependencies): AccountSession
     }
   }
 
+  async function releaseDeletedAccount(userId: string): Promise<void> {
+    await syncRepository.releaseOwnedRows(userId);
+    await preferences.updatePreferences({
+      knownAccounts: getKnownAccounts().filter(({ id }) => id !== userId),
+    });
+  }
+
+  async function addKnownAccount(user: User): Promise<void> {
+    const earlierAccount = getKnownAccounts().find(({ email }) => email === user.email);
+    if (earlierAccount?.id === user.id) return;
+    // The same address with a new id proves that the earlier account was deleted on another device.
+    if (earlierAccount !== undefined) await releaseDeletedAccount(earlierAccount.id);
+    await preferences.updatePreferences({ knownAccounts: [...getKnownAccounts(), user] });
+  }
+
   async function startSession({ user, token }: Session): Promise<void> {
     const previousUser = store.getState().user;
     const isSameUser = previousUser?.id === user.id;
-    // The same address with a new id proves that the earlier account was deleted on another device.
-    if (!isSameUser && previousUser?.email === user.email)
-      await syncRepository.releaseOwnedRows(previousUser.id);
-
+    await addKnownAccount(user);
     await tokenStorage.writeToken(user.id, token);
     if (!isSameUser) await preferences.updatePreferences({ account: user, lastSyncAt: null });
     store.setState({ user, isSessionExpired: false });
@@ -107,7 +121,7 @@ export function createAccountSession(dependencies: Dependencies): AccountSession
     await sendAuthenticated((sessionToken) => authClient.deleteAccount(sessionToken, password));
     // Stops a running sync before the rows change owner.
     store.setState({ isSessionExpired: true });
-    await syncRepository.releaseOwnedRows(user.id);
+    await releaseDeletedAccount(user.id);
     await signOut();
   }
 

@@ -18,6 +18,8 @@ const DEFAULT_TILE_ORDER: ChannelKey[] = [
   'iat',
 ];
 
+const accountSchema = v.object({ id: v.string(), email: v.string() });
+
 /** Each preference falls back to its default on its own, so one missing or invalid value resets no other. */
 export const preferenceSchema = v.object({
   safetyAcknowledged: v.fallback(v.boolean(), false),
@@ -34,7 +36,9 @@ export const preferenceSchema = v.object({
   automaticRecordingEnabled: v.fallback(v.boolean(), false),
   gpsEnabled: v.fallback(v.boolean(), false),
   /** The signed-in user, who owns each new vehicle and drive. The session token is in secure storage. */
-  account: v.fallback(v.nullable(v.object({ id: v.string(), email: v.string() })), null),
+  account: v.fallback(v.nullable(accountSchema), null),
+  /** The accounts that may own rows on this phone, signed out or not. */
+  knownAccounts: v.fallback(v.array(accountSchema), []),
   syncEnabled: v.fallback(v.boolean(), true),
   lastSyncAt: v.fallback(v.nullable(v.number()), null),
   lastConnection: v.fallback(v.nullable(lastConnectionSchema), null),

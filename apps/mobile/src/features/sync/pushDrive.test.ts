@@ -1,5 +1,6 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 
+import { OIL_ALERT_EVENT } from '../../../test/storeDrive';
 import { createSyncedDriveFixture, createSyncFixture, THREE_CHUNKS } from '../../../test/syncPhone';
 
 describe('pushDrive', () => {
@@ -56,6 +57,29 @@ describe('pushDrive', () => {
       { sampleCount: 600, columns: {} },
       THREE_CHUNKS[2],
     ]);
+  });
+
+  it('uploads a drive with a chunk of the wrong length', async () => {
+    const { phone } = await createSyncFixture();
+
+    const driveId = await phone.storeDrive({ chunks: [THREE_CHUNKS[2], THREE_CHUNKS[0]] });
+    await phone.waitForSync();
+
+    expect(await phone.findDrive(driveId)).toMatchObject({ syncState: 'synced' });
+  });
+
+  it('sends no more alert events than the server accepts', async () => {
+    const { phone } = await createSyncFixture();
+    const completeDrive = jest.spyOn(phone.services.syncApi, 'completeDrive');
+    const alertEvents = Array.from({ length: 10_001 }, () => ({
+      ...OIL_ALERT_EVENT,
+      id: phone.services.createUuid(),
+    }));
+
+    await phone.storeDrive({ chunks: [THREE_CHUNKS[2]], alertEvents });
+    await phone.waitForSync();
+
+    expect(completeDrive.mock.calls[0][2].alertEvents).toHaveLength(10_000);
   });
 
   it('computes a damaged overview again', async () => {

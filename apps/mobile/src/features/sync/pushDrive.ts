@@ -1,5 +1,5 @@
 /** Uploads one drive in three idempotent steps: upsert its row, put each missing chunk, complete. */
-import type { DriveCompletion } from '@engine-telemetry/core/api/syncEndpoints';
+import { type DriveCompletion, MAX_ALERT_EVENT_COUNT } from '@engine-telemetry/core/api/syncEndpoints';
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drives/sampleTiming';
@@ -25,15 +25,17 @@ async function assertSamplesExist({ driveRepository }: SyncContext, driveId: str
 /** A damaged chunk becomes a gap, so that the rest of the drive still gets an online copy. */
 async function readChunk(context: SyncContext, drive: Drive, chunkIndex: number): Promise<SampleChunk> {
   const [chunk] = await context.driveRepository.createChunkReader(drive.id)(chunkIndex, 1);
-  if (chunk) return chunk;
+  const sampleCount = getChunkSampleCount(chunkIndex, drive.sampleCount);
+  if (chunk?.sampleCount === sampleCount) return chunk;
   await assertSamplesExist(context, drive.id);
-  return { sampleCount: getChunkSampleCount(chunkIndex, drive.sampleCount), columns: {} };
+  return { sampleCount, columns: {} };
 }
 
 /** A damaged overview is computed again from the samples. */
 async function readCompletion(context: SyncContext, { id, sampleCount }: Drive): Promise<DriveCompletion> {
   const { alertEventRepository, clock, driveRepository } = context;
-  const alertEvents = await alertEventRepository.listAlertEvents(id);
+  // A sensor with a loose wire can fire every second, and the server would then refuse the whole drive.
+  const alertEvents = (await alertEventRepository.listAlertEvents(id)).slice(0, MAX_ALERT_EVENT_COUNT);
   const storedOverview = await driveRepository.readOverview(id);
   if (storedOverview !== null) return { overview: storedOverview, alertEvents };
 
