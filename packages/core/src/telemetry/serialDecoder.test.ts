@@ -35,6 +35,35 @@ it.each([
   expect(decodeHex(hex)).toEqual({ readings, frameCount: 1, errorCount: 0 });
 });
 
+// Literal bytes, because `encodeFrames` reads the same table as the decoder and would repeat its mistakes.
+it.each([
+  ['16a300dc95', 'oilTemp', 220],
+  ['15a300ffb7', 'oilPress', 15.9375],
+  ['18a3ffd892', 'coolantTemp', -40],
+  ['0ca30049f8', 'afr', 7.3],
+  ['0ca300ffae', 'afr', 25.5],
+  ['01a33a9876', 'rpm', 15_000],
+  ['1ca307d096', 'speed', 500],
+  ['04a3007f26', 'iat', 127],
+  ['05a30103ac', 'battery', 7],
+  ['03a300640a', 'tps', 100],
+  ['02a30258ff', 'manifoldPressure', 600],
+  ['1ba300c07e', 'lambda', 1.5],
+  ['20a3009659', 'lambdaTarget', 1.5],
+  ['06a300c36c', 'ignitionAngle', -30.5],
+  ['0aa300ffac', 'knockLevel', 5],
+  ['13a300ffb5', 'injectorDuty', 127.5],
+  ['17a300c882', 'fuelPressure', 12.5],
+  ['08a3057828', 'egt', 1_400],
+  ['08a30000ab', 'egt', null],
+  ['0da300ffaf', 'gear', -1],
+  ['19a300ab67', 'ethanolContent', 85.5],
+  ['0ea30032e3', 'barometricPressure', 50],
+  ['ffa3408062', 'faultFlags', 0x4080],
+])('decodes the frame %s as %s %s', (hex, key, value) => {
+  expect(decodeHex(hex).readings).toEqual({ [key]: value });
+});
+
 it('turns an out-of-range value into null and counts an error', () => {
   expect(decodeNotifications([encodeFrames({ rpm: 15_001 })])).toEqual({
     readings: { rpm: null },
