@@ -26,8 +26,16 @@ const IMPORT_ZONES = [
   })),
   {
     target: [...APP_NAMES.map((appName) => `apps/${appName}/src`), 'apps/mobile/index.ts'],
-    from: ['packages/core/dev', 'apps/mobile/dev', 'apps/mobile/test'],
-    message: 'Production code must not import a stand-in.',
+    from: [
+      'packages/core/dev',
+      'packages/core/test',
+      'apps/mobile/dev',
+      'apps/mobile/test',
+      'bench',
+      'e2e',
+      'scripts',
+    ],
+    message: 'Production code must not import development or test code.',
   },
   {
     target: ['app', 'database', 'features', 'runtime', 'services', 'ui'].map(
@@ -35,6 +43,11 @@ const IMPORT_ZONES = [
     ),
     from: 'apps/mobile/src/adapters',
     message: 'Only entry points import adapters. Import the service interface instead.',
+  },
+  {
+    target: ['database', 'services', 'ui'].map((name) => `apps/mobile/src/${name}`),
+    from: ['apps/mobile/src/features', 'apps/mobile/src/runtime'],
+    message: 'A shared layer must not import a feature or the runtime.',
   },
 ];
 
@@ -87,6 +100,16 @@ export default defineConfig(
   {
     files: ['apps/mobile/{src,dev}/**', 'packages/core/{src,dev}/**'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+  },
+  {
+    files: ['packages/core/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(node:|react|expo)', message: 'core has no I/O and no React.' }] },
+      ],
+    },
   },
   {
     files: ['apps/mobile/src/**'],
