@@ -37,7 +37,7 @@ it('reports the changed tables after a commit', async () => {
 
   await database.runTransaction(['preferences'], (transaction) => transaction.runStatement(INSERT_ROW));
 
-  expect(listener.mock.calls).toEqual([[['preferences']]]);
+  expect(listener.mock.calls).toEqual([[{ changedTables: ['preferences'], origin: 'local' }]]);
 });
 
 it('rejects with the original error when the disk is full', async () => {

@@ -11,15 +11,24 @@ import { MIGRATIONS } from './migrations';
 export type TableName =
   'preferences' | 'interfaces' | 'vehicles' | 'drives' | 'drive_overviews' | 'drive_samples' | 'alert_events';
 
+/** `sync` marks a change that the sync engine made, which must not trigger another sync. */
+type ChangeOrigin = 'local' | 'sync';
+
+interface DatabaseChange {
+  changedTables: TableName[];
+  origin: ChangeOrigin;
+}
+
 export interface Database {
   selectRows: SqlDatabase['selectRows'];
   /** `work` must use only its `transaction` argument; a call on this `Database` from inside it deadlocks. */
   runTransaction: <Result>(
     changedTables: TableName[],
     work: (transaction: SqlDatabase) => Promise<Result>,
+    origin?: ChangeOrigin,
   ) => Promise<Result>;
-  /** Emits `changedTables` after each commit. */
-  subscribeToChanges: Subscribe<TableName[]>;
+  /** Emits after each commit. */
+  subscribeToChanges: Subscribe<DatabaseChange>;
 }
 
 export class NewerDatabaseError extends Error {
@@ -43,7 +52,7 @@ async function migrateDatabase(database: Database): Promise<void> {
 
 export async function openDatabase(connection: SqlDatabase): Promise<Database> {
   const mutex = new Mutex();
-  const changes = createEventChannel<TableName[]>();
+  const changes = createEventChannel<DatabaseChange>();
 
   async function commitWork<Result>(work: (transaction: SqlDatabase) => Promise<Result>): Promise<Result> {
     await connection.executeScript('BEGIN IMMEDIATE');
@@ -60,9 +69,9 @@ export async function openDatabase(connection: SqlDatabase): Promise<Database> {
 
   const database: Database = {
     selectRows: (sql, parameters) => mutex.runExclusive(() => connection.selectRows(sql, parameters)),
-    async runTransaction(changedTables, work) {
+    async runTransaction(changedTables, work, origin = 'local') {
       const result = await mutex.runExclusive(() => commitWork(work));
-      changes.emitEvent(changedTables);
+      changes.emitEvent({ changedTables, origin });
       return result;
     },
     subscribeToChanges: changes.subscribe,

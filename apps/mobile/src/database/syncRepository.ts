@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../services/eventChannel';
-import type { Database, TableName } from './database';
+import type { Database } from './database';
 import { createDownloadQueries, type DownloadQueries } from './sync/downloadQueries';
 import { createMergeQueries, type MergeQueries } from './sync/mergeQueries';
 import { createOwnershipQueries, type OwnershipQueries } from './sync/ownershipQueries';
@@ -11,14 +11,9 @@ export interface SyncRepository extends UploadQueries, MergeQueries, DownloadQue
 }
 
 export function createSyncRepository(database: Database): SyncRepository {
-  // A commit is announced with the array that its transaction was given, so the array identifies the commit.
-  const syncCommits = new WeakSet<TableName[]>();
   const syncDatabase: Database = {
     ...database,
-    runTransaction(changedTables, work) {
-      syncCommits.add(changedTables);
-      return database.runTransaction(changedTables, work);
-    },
+    runTransaction: (changedTables, work) => database.runTransaction(changedTables, work, 'sync'),
   };
 
   return {
@@ -27,9 +22,9 @@ export function createSyncRepository(database: Database): SyncRepository {
     ...createDownloadQueries(syncDatabase),
     ...createOwnershipQueries(database),
     subscribeToLocalEdits: (listener) =>
-      database.subscribeToChanges((changedTables) => {
+      database.subscribeToChanges(({ changedTables, origin }) => {
         const hasSyncedTable = changedTables.includes('vehicles') || changedTables.includes('drives');
-        if (hasSyncedTable && !syncCommits.has(changedTables)) listener();
+        if (hasSyncedTable && origin === 'local') listener();
       }),
   };
 }

@@ -17,7 +17,7 @@ export function createQueryClient(database: Database): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  database.subscribeToChanges((changedTables) => {
+  database.subscribeToChanges(({ changedTables }) => {
     void queryClient.invalidateQueries({
       predicate: (query) => changedTables.some((table) => query.meta?.tables?.includes(table)),
     });

@@ -38,7 +38,7 @@ export function createVehicleNameStore({
     if (state.rememberedInterface?.vehicleId !== previous.rememberedInterface?.vehicleId)
       void loadVehicleName();
   });
-  database.subscribeToChanges((changedTables) => {
+  database.subscribeToChanges(({ changedTables }) => {
     if (changedTables.includes('vehicles')) void loadVehicleName();
   });
   void loadVehicleName();

@@ -112,7 +112,7 @@ export async function createConnection(dependencies: Dependencies): Promise<Conn
   }
 
   await loadRememberedInterface();
-  database.subscribeToChanges((changedTables) => {
+  database.subscribeToChanges(({ changedTables }) => {
     if (changedTables.includes('interfaces') || changedTables.includes('vehicles')) {
       reportRejection('loadRememberedInterface', loadRememberedInterface());
     }
