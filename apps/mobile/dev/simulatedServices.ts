@@ -16,15 +16,15 @@ import { createEcuSimulator, type EcuSimulator } from './simulator/ecuSimulator'
 /** The stand-ins that the dev entry point, the tests and the replay command share. */
 export interface SimulatedServices extends FakeAccountServices {
   alarmPlayer: FakeAlarmPlayer;
-  notifier: FakeNotifier;
   backgroundService: FakeBackgroundService;
   bluetoothAdapter: FakeBluetoothAdapter;
-  fileExporter: FakeFileExporter;
-  metricsReporter: FakeMetricsReporter;
   bluetoothProfiles: typeof DEV_BLUETOOTH_PROFILES;
   companionDisplays: FakeCompanionDisplay[];
-  locationProvider: FakeLocationProvider;
   ecuSimulator: EcuSimulator;
+  fileExporter: FakeFileExporter;
+  locationProvider: FakeLocationProvider;
+  metricsReporter: FakeMetricsReporter;
+  notifier: FakeNotifier;
   sharingApi: SharingApi;
 }
 
@@ -34,15 +34,15 @@ export function createSimulatedServices(hardwareClock: Clock): SimulatedServices
   return {
     ...createFakeAccountServices(),
     alarmPlayer: createFakeAlarmPlayer(),
-    notifier: createFakeNotifier(),
     backgroundService: createFakeBackgroundService(),
     bluetoothAdapter,
-    fileExporter: createFakeFileExporter(),
-    metricsReporter: createFakeMetricsReporter(),
     bluetoothProfiles: DEV_BLUETOOTH_PROFILES,
     companionDisplays: createFakeCompanionDisplays(),
-    locationProvider,
     ecuSimulator: createEcuSimulator({ bluetoothAdapter, hardwareClock, locationProvider }),
+    fileExporter: createFakeFileExporter(),
+    locationProvider,
+    metricsReporter: createFakeMetricsReporter(),
+    notifier: createFakeNotifier(),
     sharingApi: createUnavailableSharingApi(),
   };
 }

@@ -7,7 +7,7 @@ export const TIME_COLUMN = 't_ms';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_LINE_COUNT = 100;
 
-export interface CsvTable {
+interface CsvTable {
   /** The known columns that the file has, in their canonical spelling. */
   columnNames: string[];
   unknownColumnNames: string[];

@@ -40,7 +40,7 @@ describe('starting', () => {
   });
 
   it('does not check the state while start is pending', async () => {
-    BleManager.start.mockReturnValue(new Promise(() => {}));
+    BleManager.start.mockReturnValue(new Promise(() => undefined));
 
     createBleManagerAdapter().readAvailability();
     await new Promise(setImmediate);

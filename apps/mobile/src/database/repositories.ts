@@ -9,22 +9,22 @@ import { createVehicleRepository, type VehicleRepository } from './vehicleReposi
 
 export interface Repositories {
   alertEventRepository: AlertEventRepository;
-  preferenceRepository: PreferenceRepository;
   driveRepository: DriveRepository;
   interfaceRepository: InterfaceRepository;
-  vehicleRepository: VehicleRepository;
-  syncRepository: SyncRepository;
+  preferenceRepository: PreferenceRepository;
   recordingRepository: RecordingRepository;
+  syncRepository: SyncRepository;
+  vehicleRepository: VehicleRepository;
 }
 
 export function createRepositories(database: Database): Repositories {
   return {
     alertEventRepository: createAlertEventRepository(database),
-    preferenceRepository: createPreferenceRepository(database),
     driveRepository: createDriveRepository(database),
     interfaceRepository: createInterfaceRepository(database),
-    vehicleRepository: createVehicleRepository(database),
-    syncRepository: createSyncRepository(database),
+    preferenceRepository: createPreferenceRepository(database),
     recordingRepository: createRecordingRepository(database),
+    syncRepository: createSyncRepository(database),
+    vehicleRepository: createVehicleRepository(database),
   };
 }

@@ -27,7 +27,7 @@ it('orders vehicles by name, ignoring case', async () => {
 it('names the remembered interface of a vehicle', async () => {
   const { repository } = await startWithVehicle();
 
-  expect(await repository.getVehicle(VEHICLE.id)).toMatchObject({ interfaceName: 'EMULOGGER' });
+  expect(await repository.findVehicle(VEHICLE.id)).toMatchObject({ interfaceName: 'EMULOGGER' });
 });
 
 it('counts only the drives that are not deleted', async () => {
@@ -36,7 +36,7 @@ it('counts only the drives that are not deleted', async () => {
 
   await runtime.driveRepository.deleteDrive(await storeDrive(20_000));
 
-  expect(await repository.getVehicle(VEHICLE.id)).toMatchObject({ driveCount: 1, lastDriveAt: 10_000 });
+  expect(await repository.findVehicle(VEHICLE.id)).toMatchObject({ driveCount: 1, lastDriveAt: 10_000 });
 });
 
 it('totals the drives whose summary is readable', async () => {
@@ -59,7 +59,7 @@ it('increases updatedAt when the clock has been set back', async () => {
 
   await repository.updateVehicle(VEHICLE.id, { ...DETAILS, name: 'Track car' }, 1_000);
 
-  expect(await repository.getVehicle(VEHICLE.id)).toMatchObject({ name: 'Track car', updatedAt: 5_001 });
+  expect(await repository.findVehicle(VEHICLE.id)).toMatchObject({ name: 'Track car', updatedAt: 5_001 });
 });
 
 describe('deleteVehicle', () => {

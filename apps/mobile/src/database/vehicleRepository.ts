@@ -23,7 +23,7 @@ type NewVehicle = VehicleDetails & Pick<StoredVehicle, 'id' | 'ownerId' | 'creat
 export interface VehicleRepository {
   /** Ordered by name. */
   listVehicles: () => Promise<StoredVehicle[]>;
-  getVehicle: (vehicleId: string) => Promise<StoredVehicle | null>;
+  findVehicle: (vehicleId: string) => Promise<StoredVehicle | null>;
   /** The sum or maximum over the vehicle's drives. A drive with a damaged summary is left out. */
   getTotals: (vehicleId: string) => Promise<VehicleTotals>;
   /** Also assigns the interface `interfaceId`, when given, to the new vehicle. */
@@ -55,7 +55,7 @@ export function createVehicleRepository(database: Database): VehicleRepository {
   return {
     listVehicles: () => selectVehicles('ORDER BY name COLLATE NOCASE, created_at'),
 
-    async getVehicle(vehicleId) {
+    async findVehicle(vehicleId) {
       const [vehicle] = await selectVehicles('AND id = ?', [vehicleId]);
       return vehicle ?? null;
     },

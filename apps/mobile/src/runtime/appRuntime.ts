@@ -1,7 +1,7 @@
 import { openDatabase, type Database } from '../database/database';
 import { createRepositories, type Repositories } from '../database/repositories';
 import { createAccountSession, type AccountSession } from '../features/account/accountSession';
-import { startAlerts, type AlertRuntime } from '../features/alerts/alertRuntime';
+import { startAlertRuntime, type AlertRuntime } from '../features/alerts/alertRuntime';
 import { startCompanions } from '../features/companions/startCompanions';
 import { superviseBackgroundService } from '../features/companions/superviseBackgroundService';
 import { createConnection, type Connection } from '../features/connection/connection';
@@ -34,12 +34,12 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const preferences = await loadPreferences(repositories.preferenceRepository);
   const telemetry = createLiveTelemetry();
   const parkedLock = createParkedLock({ clock: services.clock, telemetry });
-  const foundation = { ...repositories, database, preferences, telemetry, parkedLock };
-  const dependencies = { ...services, ...foundation };
+  const baseRuntime = { ...repositories, database, preferences, telemetry, parkedLock };
+  const dependencies = { ...services, ...baseRuntime };
 
   const connection = await createConnection(dependencies);
   const recording = startRecordingRuntime({ ...dependencies, connection });
-  const alerts = startAlerts({ ...dependencies, ...recording, connection });
+  const alerts = startAlertRuntime({ ...dependencies, ...recording, connection });
   const liveGauges = createLiveGauges({ ...dependencies, ...alerts, connection });
 
   const accountSession = createAccountSession(dependencies);
@@ -47,7 +47,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const driveDownloader = createDriveDownloader({ ...dependencies, accountSession });
 
   const runtime = {
-    ...foundation,
+    ...baseRuntime,
     ...recording,
     ...alerts,
     connection,

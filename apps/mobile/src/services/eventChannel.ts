@@ -2,7 +2,7 @@ export type Unsubscribe = () => void;
 
 export type Subscribe<Event> = (listener: (event: Event) => void) => Unsubscribe;
 
-export interface EventChannel<Event> {
+interface EventChannel<Event> {
   subscribe: Subscribe<Event>;
   /** Calls the listeners synchronously, in subscription order. */
   emitEvent: (event: Event) => void;

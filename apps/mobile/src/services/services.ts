@@ -22,24 +22,24 @@ import type { SystemUi } from './systemUi';
 export interface Services {
   alarmPlayer: AlarmPlayer;
   appLifecycle: AppLifecycle;
+  authClient: AuthClient;
+  backgroundService: BackgroundService | null;
+  bluetoothAdapter: BluetoothAdapter;
+  bluetoothProfiles: readonly BluetoothProfile[];
   clock: Clock;
+  companionDisplays: CompanionDisplay[];
   createUuid: () => string;
+  fileExporter: FileExporter;
+  locationProvider: LocationProvider;
+  metricsReporter: MetricsReporter;
+  networkMonitor: NetworkMonitor;
   notifier: Notifier;
   openSqlDatabase: () => Promise<SqlDatabase>;
   /** Receives a failure that the user cannot act on. `operation` is a constant that names what failed. */
   reportError: (operation: string, error: unknown) => void;
-  systemUi: SystemUi;
-  backgroundService: BackgroundService | null;
-  bluetoothAdapter: BluetoothAdapter;
-  bluetoothProfiles: readonly BluetoothProfile[];
-  companionDisplays: CompanionDisplay[];
-  fileExporter: FileExporter;
-  metricsReporter: MetricsReporter;
   RouteMap: RouteMap;
-  authClient: AuthClient;
-  networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
-  syncApi: SyncApi;
-  locationProvider: LocationProvider;
   sharingApi: SharingApi;
+  syncApi: SyncApi;
+  systemUi: SystemUi;
 }

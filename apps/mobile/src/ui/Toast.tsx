@@ -11,15 +11,13 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 3_000;
 
-export interface Toast {
+interface Toast {
   message: string;
   icon: LucideIcon;
 }
 
-export const SAVE_FAILED_TOAST: Toast = {
-  message: "Couldn't save. Free up storage and try again.",
-  icon: CircleAlert,
-};
+export const SAVE_FAILED_MESSAGE = "Couldn't save. Free up storage and try again.";
+export const SAVE_FAILED_TOAST: Toast = { message: SAVE_FAILED_MESSAGE, icon: CircleAlert };
 
 const ToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);

@@ -68,14 +68,13 @@ function ValueColumn({ value, fontSize }: { value: StyledValue; fontSize: number
   );
 }
 
-/** The library draws it into a bitmap of the widget's size, outside React, so it can use no hook. */
-export function AndroidWidgetLayout({
-  content,
-  widthDp,
-}: {
+interface AndroidWidgetLayoutProps {
   content: WidgetContent;
   widthDp: number;
-}): ReactElement {
+}
+
+/** The library draws it into a bitmap of the widget's size, outside React, so it can use no hook. */
+export function AndroidWidgetLayout({ content, widthDp }: AndroidWidgetLayoutProps): ReactElement {
   const isWide = widthDp >= MIN_FOUR_VALUE_WIDTH_DP;
   const columnCount = isWide ? 4 : 2;
   const columnWidthDp = (widthDp - 2 * PADDING_DP) / columnCount;

@@ -1,15 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { BackHeader } from '../../ui/ScreenHeader';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
-
-const MIN_HEIGHT_FOR_ICON = 500;
 
 interface AccountFormScreenProps {
   title: string;
@@ -29,12 +28,12 @@ export function AccountFormScreen({
   links,
   children,
 }: AccountFormScreenProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen header={<BackHeader title={title} />}>
       <ParkedOnly>
         <View style={styles.introduction}>
-          {height >= MIN_HEIGHT_FOR_ICON && (
+          {!isShortWindow && (
             <Card style={styles.iconCard}>
               <Icon icon={icon} color="accent" size={28} />
             </Card>

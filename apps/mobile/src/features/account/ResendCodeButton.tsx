@@ -4,17 +4,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { TextButton } from '../../ui/TextButton';
 
-/** The server sends only a few codes an hour, so a slow e-mail must not use them all up. */
+/** The server sends only a few codes an hour, and resending during a slow delivery would exhaust them. */
 const RESEND_DELAY_MS = 30_000;
 
-/** Counts down from the time it is mounted. */
-export function ResendCodeButton({
-  isSending,
-  onPress,
-}: {
+interface ResendCodeButtonProps {
   isSending: boolean;
   onPress: () => void;
-}): ReactNode {
+}
+
+/** Counts down from the time it is mounted. */
+export function ResendCodeButton({ isSending, onPress }: ResendCodeButtonProps): ReactNode {
   const { clock } = useServices();
   const [remainingMs, setRemainingMs] = useState(RESEND_DELAY_MS);
 

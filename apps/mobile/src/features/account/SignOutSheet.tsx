@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 import { useSyncStatus } from '../sync/useSyncStatus';
 
 export function SignOutSheet({ userId, onClose }: { userId: string; onClose: () => void }): ReactNode {
@@ -22,7 +22,7 @@ export function SignOutSheet({ userId, onClose }: { userId: string; onClose: () 
       confirmLabel="Sign out"
       isDestructive={false}
       isPending={signOut.isPending}
-      errorMessage={signOut.isError ? SAVE_FAILED_TOAST.message : undefined}
+      errorMessage={signOut.isError ? SAVE_FAILED_MESSAGE : undefined}
       onConfirm={() => signOut.mutate()}
       onCancel={onClose}
     />

@@ -2,22 +2,22 @@ import { router } from 'expo-router';
 
 const ADOPTION_OFFER_URL = '/settings/account?confirm=adoption';
 
-// When another tab opens one of these screens, Settings must lie beneath it for Back.
-const WITH_SETTINGS_BENEATH = { withAnchor: true };
+// When another tab opens one of these screens, Settings must precede it in the stack, so that Back works.
+const NAVIGATION_OPTIONS = { withAnchor: true };
 
 export function openAccount(): void {
-  router.navigate('/settings/account', WITH_SETTINGS_BENEATH);
+  router.navigate('/settings/account', NAVIGATION_OPTIONS);
 }
 
 export function openAdoptionOffer(): void {
-  router.navigate(ADOPTION_OFFER_URL, WITH_SETTINGS_BENEATH);
+  router.navigate(ADOPTION_OFFER_URL, NAVIGATION_OPTIONS);
 }
 
 export function openSignIn(): void {
-  router.navigate('/settings/account/sign-in', WITH_SETTINGS_BENEATH);
+  router.navigate('/settings/account/sign-in', NAVIGATION_OPTIONS);
 }
 
-/** Drive detail lies above the tabs. Opening a tab's screen from there would mount a second set of tabs. */
+/** Drive detail is above the tabs in the stack. Opening a tab's screen from there would mount a second set of tabs. */
 export function closeDriveDetail(): void {
   if (router.canDismiss()) router.dismissAll();
 }

@@ -3,12 +3,11 @@ import { ALERT_RULES } from '@engine-telemetry/core/alerts/alertRules';
 import { changeRuleSettings, type RuleSettings } from '@engine-telemetry/core/alerts/alertSettings';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useConnectionState } from '../connection/useConnectionState';
 import { usePreference, useSavePreferences } from '../preferences/usePreference';
 import { formatRuleCondition } from './alertText';
 import { ThresholdEditor } from './ThresholdEditor';
@@ -17,8 +16,7 @@ export function AlertRuleCard({ channelKey }: { channelKey: AlertChannelKey }): 
   const alertSettings = usePreference('alertSettings');
   const units = usePreference('units');
   const savePreferences = useSavePreferences();
-  const isWaitingForSensor = useStore(
-    useRuntime().connection.store,
+  const isWaitingForSensor = useConnectionState(
     (state) => channelKey === 'oilPress' && !state.rememberedInterface?.hasReportedOilPressure,
   );
   const { isEnabled, threshold } = alertSettings.rules[channelKey];

@@ -36,7 +36,7 @@ interface Dependencies extends Pick<
   telemetry: LiveTelemetry;
 }
 
-export function startAlerts(dependencies: Dependencies): AlertRuntime {
+export function startAlertRuntime(dependencies: Dependencies): AlertRuntime {
   const alarm = createAlarm(dependencies);
   const alertSignals = createAlertSignals(dependencies);
   const oilPressureSensor = createOilPressureSensor(dependencies);

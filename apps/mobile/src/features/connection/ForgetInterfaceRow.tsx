@@ -6,7 +6,7 @@ import type { InterfaceIdentity } from '../../database/interfaceRepository';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow } from '../../ui/ListRow';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 
 export function ForgetInterfaceRow({ identity }: { identity: InterfaceIdentity }): ReactNode {
   const { interfaceRepository } = useRuntime();
@@ -26,8 +26,8 @@ export function ForgetInterfaceRow({ identity }: { identity: InterfaceIdentity }
           message="Gauges and alerts stop until you connect again. Your vehicles and drives are kept."
           confirmLabel="Forget"
           isPending={removal.isPending}
-          errorMessage={removal.isError ? SAVE_FAILED_TOAST.message : undefined}
-          onConfirm={removal.mutate}
+          errorMessage={removal.isError ? SAVE_FAILED_MESSAGE : undefined}
+          onConfirm={() => removal.mutate()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

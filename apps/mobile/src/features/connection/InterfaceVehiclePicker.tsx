@@ -10,7 +10,7 @@ import { ErrorMessage } from '../../ui/ErrorMessage';
 import { RadioRow } from '../../ui/RadioRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { useCreateVehicle, useVehicles } from '../vehicles/useVehicles';
 import { VehicleForm } from '../vehicles/VehicleForm';
@@ -57,7 +57,7 @@ export function InterfaceVehiclePicker({
               />
             )}
           </RowGroup>
-          {assignment.isError && <ErrorMessage message={SAVE_FAILED_TOAST.message} />}
+          {assignment.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
         </Section>
       )}
       <Section title={vehicles.length > 0 ? 'Or add another car' : 'Name your car'}>

@@ -62,7 +62,7 @@ describe('a link without valid frames', () => {
 
   it('drops the hint when the restart finds the interface gone', async () => {
     const { adapter, clock, getState } = await startLiveConnection();
-    jest.spyOn(adapter, 'connectPeripheral').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(adapter, 'connectPeripheral').mockReturnValue(new Promise(() => undefined));
 
     await clock.advanceTime(9_000);
 
@@ -143,7 +143,7 @@ describe('losing the connection', () => {
   it('retries when service discovery never settles', async () => {
     const { adapter, clock, setInRange } = await startLiveConnection();
     await setInRange(false);
-    jest.spyOn(adapter, 'discoverCharacteristics').mockReturnValueOnce(new Promise(() => {}));
+    jest.spyOn(adapter, 'discoverCharacteristics').mockReturnValueOnce(new Promise(() => undefined));
 
     await setInRange(true);
     await clock.advanceTime(11_000);

@@ -36,18 +36,18 @@ export function createNotificationHistory(): NotificationHistory {
 
   return {
     addNotification(notification, frameCount) {
-      const bucket = getOrAddBucket(Math.floor(notification.timeMs / 1000));
+      const bucket = getOrAddBucket(Math.floor(notification.timeMs / 1_000));
       bucket.frameCount += frameCount;
       bucket.notifications.push(notification);
     },
     listNotifications() {
       const notifications = buckets.flatMap((bucket) => bucket.notifications);
-      const startTimeMs = (notifications.at(-1)?.timeMs ?? 0) - HISTORY_SECOND_COUNT * 1000;
+      const startTimeMs = (notifications.at(-1)?.timeMs ?? 0) - HISTORY_SECOND_COUNT * 1_000;
       return notifications.filter(({ timeMs }) => timeMs >= startTimeMs);
     },
     isEmpty: () => buckets.length === 0,
     getFrameRates(timeMs) {
-      const firstSecondIndex = Math.floor(timeMs / 1000) - HISTORY_SECOND_COUNT;
+      const firstSecondIndex = Math.floor(timeMs / 1_000) - HISTORY_SECOND_COUNT;
       const frameCounts = new Map(buckets.map(({ secondIndex, frameCount }) => [secondIndex, frameCount]));
       return Array.from(
         { length: HISTORY_SECOND_COUNT },

@@ -1,10 +1,9 @@
 import type { ColorToken } from '@engine-telemetry/core/theme/tokens';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { Pill } from '../../ui/Pill';
 import type { ConnectionState } from '../connection/connectionState';
+import { useConnectionState } from '../connection/useConnectionState';
 import { useOpenConnectionDetails } from './useOpenConnectionDetails';
 
 const STATUS_APPEARANCES: Record<ConnectionState['status'], { label: string; color: ColorToken }> = {
@@ -16,10 +15,7 @@ const STATUS_APPEARANCES: Record<ConnectionState['status'], { label: string; col
 };
 
 export function ConnectionPill(): ReactNode {
-  const { label, color } = useStore(
-    useRuntime().connection.store,
-    ({ status }) => STATUS_APPEARANCES[status],
-  );
+  const { label, color } = useConnectionState(({ status }) => STATUS_APPEARANCES[status]);
   return (
     <Pill
       label={label}

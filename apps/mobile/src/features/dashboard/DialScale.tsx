@@ -10,13 +10,12 @@ import { getDialTicks } from './gaugeScale';
 const TICK_OUTER_RADIUS = 62.5;
 const LABEL_FONT_SIZE = 9.5;
 
-export const DialScale = memo(function DialScale({
-  channelKey,
-  color,
-}: {
+interface DialScaleProps {
   channelKey: ChannelKey;
   color: string;
-}): ReactNode {
+}
+
+export const DialScale = memo(function DialScale({ channelKey, color }: DialScaleProps): ReactNode {
   const ticks = getDialTicks(channelKey, usePreference('units'));
   const tickPath = ticks
     .map(({ fraction, label }) => getRadialPath(fraction, label === null ? 60 : 58, TICK_OUTER_RADIUS))

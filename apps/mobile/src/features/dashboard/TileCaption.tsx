@@ -10,13 +10,12 @@ import type { TileContent } from './tileContent';
 
 export const CAPTION_HEIGHT = 16;
 
-export function TileCaption({
-  content,
-  tileColors,
-}: {
+interface TileCaptionProps {
   content: TileContent;
   tileColors: TileColors;
-}): ReactNode {
+}
+
+export function TileCaption({ content, tileColors }: TileCaptionProps): ReactNode {
   const { label, peakText, state } = content;
   return (
     <View style={styles.row}>

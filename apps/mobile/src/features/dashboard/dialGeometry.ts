@@ -1,7 +1,7 @@
 /** A dial is drawn in a viewBox of `DIAL_WIDTH` × `DIAL_HEIGHT`. A `fraction` runs clockwise from 0 to 1. */
 export const DIAL_WIDTH = 160;
 export const DIAL_HEIGHT = 122;
-export const DIAL_CENTER = 80;
+const DIAL_CENTER = 80;
 export const SEGMENT_COUNT = 36;
 const ARC_RADIUS = 70;
 const START_DEGREES = 150;

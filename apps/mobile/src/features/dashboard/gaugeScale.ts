@@ -5,7 +5,7 @@ import { toDisplayValue, type UnitPreferences } from '@engine-telemetry/core/tel
 const MAX_LABEL_INTERVAL_COUNT = 5;
 const RPM_LABEL_STEP = 1_000;
 
-export interface DialTick {
+interface DialTick {
   fraction: number;
   /** Null for a minor tick. */
   label: string | null;

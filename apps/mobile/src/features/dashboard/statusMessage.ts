@@ -2,7 +2,7 @@ import { getFaultNames } from '@engine-telemetry/core/telemetry/faultFlags';
 
 import type { ConnectionHint, ConnectionState } from '../connection/connectionState';
 
-export interface StatusMessage {
+interface StatusMessage {
   title: string;
   detail: string;
   isWarning: boolean;

@@ -45,7 +45,7 @@ export function DiagnosticsActions({ state }: { state: DiagnosticsState }): Reac
 
   return (
     <View style={styles.actions}>
-      <Button label="Copy report" icon={Copy} onPress={reportCopy.mutate} />
+      <Button label="Copy report" icon={Copy} onPress={() => reportCopy.mutate()} />
       {reportCopy.isError && <ErrorMessage message="Couldn't copy the report. Try again." />}
       <Button
         label="Share raw data"
@@ -53,7 +53,7 @@ export function DiagnosticsActions({ state }: { state: DiagnosticsState }): Reac
         icon={Share}
         disabled={!state.hasNotifications}
         isLoading={rawDataExport.isPending}
-        onPress={rawDataExport.mutate}
+        onPress={() => rawDataExport.mutate()}
       />
       {rawDataExport.isError && (
         <ErrorMessage message="Couldn't share the data. Free up storage and try again." />

@@ -30,7 +30,7 @@ export function BluetoothGate({ children }: { children: ReactNode }): ReactNode 
   }, [connection]);
 
   if (isReady) return children;
-  if (problem === null) return <LoadingView label="Starting Bluetooth" />;
+  if (problem === null) return <LoadingView label="Starting Bluetooth…" />;
   return (
     <StateView
       illustration={<ScanRings {...PROBLEM_ICONS[problem]} />}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { BluetoothError, getBluetoothErrorCode } from '../../services/bluetoothAdapter';
 import { Button } from '../../ui/Button';
 import { StateView } from '../../ui/StateView';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ScanRings } from './ScanRings';
 
@@ -46,7 +46,7 @@ export function PairingFailureView({
     <StateView
       illustration={<ScanRings icon={TriangleAlert} color="warning" />}
       title={title}
-      message={error instanceof BluetoothError ? LINK_FAILED_MESSAGE : SAVE_FAILED_TOAST.message}
+      message={error instanceof BluetoothError ? LINK_FAILED_MESSAGE : SAVE_FAILED_MESSAGE}
       action={{ label: 'Try again', onPress: onRetry }}
     >
       <Button variant="plain" {...dismissAction} />

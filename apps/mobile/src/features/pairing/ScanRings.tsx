@@ -6,11 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 
 import { Icon } from '../../ui/Icon';
 import { useTheme } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 
 const MAX_DIAMETER = 210;
 const MAX_WINDOW_HEIGHT_RATIO = 0.24;
-/** On a phone in landscape, the rings would push the next step out of view. */
-const MIN_WINDOW_HEIGHT = 500;
 const PULSE_DURATION_MS = 2_200;
 const RINGS = [
   { diameterRatio: 1, fillOpacity: 0.04, borderOpacity: 0.14 },
@@ -39,7 +38,9 @@ function PulseRing({ color }: { color: string }): ReactNode {
 export function ScanRings({ icon, color = 'accent', isPulsing = false }: ScanRingsProps): ReactNode {
   const ringColor = useTheme().colors[color];
   const windowHeight = useWindowDimensions().height;
-  if (windowHeight < MIN_WINDOW_HEIGHT) return null;
+  const isShortWindow = useIsShortWindow();
+  // The rings would push the next step out of view.
+  if (isShortWindow) return null;
 
   const diameter = Math.min(MAX_DIAMETER, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
   return (

@@ -50,7 +50,7 @@ describe('a killed app', () => {
   it('keeps no empty tail when it is killed while the totals are computed', async () => {
     const app = await startRecordedDrive();
     await app.sendReadings(READINGS, 5_000);
-    app.clock.yieldToEventLoop = () => new Promise(() => {});
+    app.clock.yieldToEventLoop = () => new Promise(() => undefined);
     await app.clock.advanceTime(10 * MINUTE_MS);
 
     const restartedApp = await app.restartApp();

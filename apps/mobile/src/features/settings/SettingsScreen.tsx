@@ -8,15 +8,14 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { AccountRow } from '../account/AccountRow';
+import { useConnectionState } from '../connection/useConnectionState';
 import { MonitoringRow } from '../monitoring/MonitoringRow';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { usePreference } from '../preferences/usePreference';
@@ -33,10 +32,7 @@ export function SettingsScreen(): ReactNode {
   const units = usePreference('units');
   const appearance = usePreference('appearance');
   const { rules } = usePreference('alertSettings');
-  const interfaceName = useStore(
-    useRuntime().connection.store,
-    (state) => state.rememberedInterface?.displayName ?? 'None',
-  );
+  const interfaceName = useConnectionState((state) => state.rememberedInterface?.displayName ?? 'None');
 
   function formatThreshold(channelKey: 'oilTemp' | 'coolantTemp'): string {
     const { isEnabled, threshold } = rules[channelKey];

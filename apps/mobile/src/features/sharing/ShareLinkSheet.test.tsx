@@ -96,7 +96,7 @@ describe('revoking a link', () => {
     await pressButton('Revoke link');
 
     expect(await screen.findByText('This drive has no active links.')).toBeOnTheScreen();
-    expect(screen.queryByText(LINK.url)).toBeNull();
+    expect(screen.queryByText(LINK.url)).not.toBeOnTheScreen();
     expect(api.revokeShareLink).toHaveBeenCalledWith(expect.any(String), 'link');
   });
 
@@ -113,7 +113,7 @@ describe('revoking a link', () => {
 
 it('offers a link only after the next step has synced the drive', async () => {
   const { pressButton, advanceTime } = await renderSheet({ syncEnabled: false });
-  expect(screen.queryByRole('button', { name: 'Create link' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Create link' })).not.toBeOnTheScreen();
 
   await pressButton('Turn on');
   await advanceTime(0);

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { StoredDrive } from '../../database/driveRows';
 import { Sheet } from '../../ui/Sheet';
-import { getActiveUserId } from '../account/accountSession';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { UnsyncedDriveNotice } from '../sync/UnsyncedDriveNotice';
 import { ShareLinkPanel } from './links/ShareLinkPanel';
 
 export function ShareLinkSheet({ drive, onClose }: { drive: StoredDrive; onClose: () => void }): ReactNode {
-  const activeUserId = getActiveUserId(useAccount());
+  const activeUserId = useActiveUserId();
   const isShareable = drive.hasOnlineCopy && drive.ownerId === activeUserId;
   const message = isShareable
     ? 'Anyone with the link can view it. No account needed.'

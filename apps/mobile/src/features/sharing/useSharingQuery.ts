@@ -1,14 +1,13 @@
-/** The server's answers are kept only while their screen is open (`gcTime: 0`), because access can be revoked. */
+/** Responses are cached only while their screen is open (`gcTime: 0`), because access can be revoked. */
 import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { getActiveUserId } from '../account/accountSession';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
 
 /** The key holds the user, so signing in or out starts a new query. */
 export function useSharingQueryKey(keyParts: string[]): QueryKey {
-  return ['sharing', getActiveUserId(useAccount()), ...keyParts];
+  return ['sharing', useActiveUserId(), ...keyParts];
 }
 
 export function useSharingQuery<Data>(

@@ -12,9 +12,8 @@ import { AppText } from '../../ui/AppText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StateView } from '../../ui/StateView';
 import { closeDriveDetail, openAccount, openSignIn } from '../account/accountNavigation';
-import { getActiveUserId } from '../account/accountSession';
 import { getErrorAdvice } from '../account/describeRequestError';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 import { useIsOnline } from './useIsOnline';
 
 function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
@@ -47,7 +46,7 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
     );
   }
 
-  const shownFraction = download.isSuccess ? 1 : fraction;
+  const displayedFraction = download.isSuccess ? 1 : fraction;
   return (
     <StateView
       icon={CloudDownload}
@@ -55,9 +54,9 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
       message="It then opens without a connection."
     >
       <View style={styles.progress}>
-        <ProgressBar label="Download progress" fraction={shownFraction} />
+        <ProgressBar label="Download progress" fraction={displayedFraction} />
         <AppText aria-hidden variant="statistic">
-          {Math.round(shownFraction * 100)}%
+          {Math.round(displayedFraction * 100)}%
         </AppText>
       </View>
     </StateView>
@@ -66,7 +65,7 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
 
 /** Downloads a drive whose samples are only online, and shows the progress or what prevents it. */
 export function DriveDownload({ drive }: { drive: StoredDrive }): ReactNode {
-  const userId = getActiveUserId(useAccount());
+  const userId = useActiveUserId();
   if (userId === drive.ownerId) return <RunningDownload drive={drive} />;
 
   function openNextStep(): void {

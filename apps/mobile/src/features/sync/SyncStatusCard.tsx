@@ -31,15 +31,13 @@ const STATUS_ICONS: Record<SyncStatus['kind'], { icon: LucideIcon; color: ColorT
   synced: { icon: CloudCheck, color: 'success' },
 };
 
-function DriveCount({
-  label,
-  count,
-  color,
-}: {
+interface DriveCountProps {
   label: string;
   count: number;
   color?: ColorToken;
-}): ReactNode {
+}
+
+function DriveCount({ label, count, color }: DriveCountProps): ReactNode {
   return (
     <Statistic
       label={label}

@@ -1,10 +1,9 @@
 import type { StoredDrive } from '../../database/driveRows';
-import { getActiveUserId } from '../account/accountSession';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 
 /** Samples may be removed only while their owner is signed in, since only then can they be downloaded again. */
 export function useCanRemoveFromPhone(): (drive: StoredDrive) => boolean {
-  const userId = getActiveUserId(useAccount());
+  const userId = useActiveUserId();
   return (drive) =>
     userId !== null && drive.ownerId === userId && drive.hasOnlineCopy && drive.hasLocalSamples;
 }

@@ -1,5 +1,4 @@
-import { getActiveUserId } from '../account/accountSession';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 import { useIsOnline } from './useIsOnline';
 
 const DELETE_TEXTS = {
@@ -18,7 +17,7 @@ export function useOnlineDeleteText(
   kind: 'drive' | 'vehicle',
   { ownerId, hasOnlineCopy }: { ownerId: string | null; hasOnlineCopy: boolean },
 ): string | null {
-  const userId = getActiveUserId(useAccount());
+  const userId = useActiveUserId();
   const isOnline = useIsOnline();
   if (!hasOnlineCopy) return null;
 

@@ -18,7 +18,7 @@ export const MIN_PEAK_CHANNEL_KEYS: readonly ChannelKey[] = ['oilPress', 'batter
 const MIN_RUNNING_RPM = 600;
 const SETTLING_DURATION_MS = 3_000;
 
-export interface PeakTracker {
+interface PeakTracker {
   addValues: (values: ChannelValues, timeMs: number) => void;
   getPeak: (channelKey: ChannelKey) => number | null;
 }

@@ -14,13 +14,12 @@ const DETAIL_PATH =
   'M94 15L90 29M90 35Q89 50 97 58H156V36M98 38H107M212 42L227 47M10 40H22M5 21L31 23M15 22L18 30';
 const SPOKES_PATH = 'M0 0V-9M0 0L8.6 -2.8M0 0L5.3 7.3M0 0L-5.3 7.3M0 0L-8.6 -2.8';
 
-export function CarIllustration({
-  width,
-  color = 'accent',
-}: {
+interface CarIllustrationProps {
   width: number;
   color?: ColorToken;
-}): ReactNode {
+}
+
+export function CarIllustration({ width, color = 'accent' }: CarIllustrationProps): ReactNode {
   const { colors } = useTheme();
   const scale = width / VIEW_BOX.width;
   return (

@@ -9,7 +9,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { useServices } from '../../services/ServicesContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow } from '../../ui/ListRow';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 import { useOnlineDeleteText } from '../sync/useOnlineDeleteText';
 
 export function DeleteVehicleRow({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
@@ -36,8 +36,8 @@ export function DeleteVehicleRow({ vehicle }: { vehicle: StoredVehicle }): React
           message={[drivesText, onlineCopyText, "This can't be undone."].filter(Boolean).join(' ')}
           confirmLabel="Delete"
           isPending={deletion.isPending}
-          errorMessage={deletion.isError ? SAVE_FAILED_TOAST.message : undefined}
-          onConfirm={deletion.mutate}
+          errorMessage={deletion.isError ? SAVE_FAILED_MESSAGE : undefined}
+          onConfirm={() => deletion.mutate()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

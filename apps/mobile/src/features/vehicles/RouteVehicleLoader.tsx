@@ -10,19 +10,19 @@ import { StateView } from '../../ui/StateView';
 import { CarIllustration } from './CarIllustration';
 import { useVehicle } from './useVehicles';
 
-/** Calls `renderScreen` with the vehicle of the route's `vehicleId`, or shows why there is none. */
-export function RouteVehicleLoader({
-  renderScreen,
-}: {
+interface RouteVehicleLoaderProps {
   renderScreen: (vehicle: StoredVehicle) => ReactNode;
-}): ReactNode {
+}
+
+/** Calls `renderScreen` with the vehicle of the route's `vehicleId`, or shows why there is none. */
+export function RouteVehicleLoader({ renderScreen }: RouteVehicleLoaderProps): ReactNode {
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
   const query = useVehicle(vehicleId);
   if (query.data) return renderScreen(query.data);
 
   return (
     <Screen header={<BackHeader title="Vehicle" />}>
-      {query.isPending && <LoadingView label="Loading vehicle" />}
+      {query.isPending && <LoadingView label="Loading vehicle…" />}
       {query.isError && (
         <LoadErrorView title="Couldn't load this vehicle" onRetry={() => void query.refetch()} />
       )}

@@ -14,7 +14,7 @@ import { Card } from '../../ui/Card';
 import { DiscardGuard } from '../../ui/DiscardGuard';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { FormField } from '../../ui/FormField';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 
 interface VehicleFormProps {
   defaultValues: VehicleFormValues;
@@ -98,7 +98,7 @@ export function VehicleForm({
         </>
       )}
       {children}
-      {save.isError && <ErrorMessage message={SAVE_FAILED_TOAST.message} />}
+      {save.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
       <Button label="Save" isLoading={isSubmitted} onPress={submitForm} />
       <DiscardGuard hasUnsavedChanges={formState.isDirty && !save.isSuccess} />
     </Card>

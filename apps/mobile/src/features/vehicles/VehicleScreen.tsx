@@ -16,15 +16,15 @@ import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { BackHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
+import { useIsSignedIn } from '../account/useAccount';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
-import { usePreference } from '../preferences/usePreference';
 import { CarIllustration } from './CarIllustration';
 import { DeleteVehicleRow } from './DeleteVehicleRow';
 import { RouteVehicleLoader } from './RouteVehicleLoader';
 import { VehicleTotalsRow } from './VehicleTotalsRow';
 
 function VehicleOverview({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
-  const isSignedIn = usePreference('account') !== null;
+  const isSignedIn = useIsSignedIn();
   const details = formatVehicleDetails(vehicle);
 
   return (

@@ -12,8 +12,8 @@ import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { StateView } from '../../ui/StateView';
+import { useIsSignedIn } from '../account/useAccount';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
-import { usePreference } from '../preferences/usePreference';
 import { PendingDeletesNotice } from '../sync/PendingDeletesNotice';
 import { CarIllustration } from './CarIllustration';
 import { useVehicles } from './useVehicles';
@@ -21,7 +21,7 @@ import { VehicleCard } from './VehicleCard';
 
 function VehicleList({ onAdd }: { onAdd: () => void }): ReactNode {
   const query = useVehicles();
-  if (query.isPending) return <LoadingView label="Loading vehicles" />;
+  if (query.isPending) return <LoadingView label="Loading vehicles…" />;
   if (query.isError)
     return <LoadErrorView title="Couldn't load your vehicles" onRetry={() => void query.refetch()} />;
   if (query.data.length > 0)
@@ -38,9 +38,9 @@ function VehicleList({ onAdd }: { onAdd: () => void }): ReactNode {
 }
 
 export function VehiclesScreen(): ReactNode {
-  const isSignedIn = usePreference('account') !== null;
-  const runWhenParked = useParkedGuard();
-  const openNewVehicle = (): void => runWhenParked(() => router.push('/vehicles/new'));
+  const isSignedIn = useIsSignedIn();
+  const runIfParked = useParkedGuard();
+  const openNewVehicle = (): void => runIfParked(() => router.push('/vehicles/new'));
   const addButton = <IconButton icon={Plus} label="Add vehicle" color="accent" onPress={openNewVehicle} />;
 
   return (

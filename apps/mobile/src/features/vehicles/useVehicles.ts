@@ -22,7 +22,7 @@ export function useVehicle(vehicleId: string): UseQueryResult<StoredVehicle | nu
   const { vehicleRepository } = useRuntime();
   return useQuery({
     queryKey: ['vehicles', vehicleId],
-    queryFn: () => vehicleRepository.getVehicle(vehicleId),
+    queryFn: () => vehicleRepository.findVehicle(vehicleId),
     meta: { tables: SOURCE_TABLES },
   });
 }

@@ -10,14 +10,13 @@ import { StateView } from '../../../ui/StateView';
 import { openAccount, openAdoptionOffer } from '../../account/accountNavigation';
 import { usePreference, useSavePreferences } from '../../preferences/usePreference';
 
-/** Says why the account of `userId` has no online copy of `vehicle`, to which a grant could refer. */
-export function UnsyncedVehicleView({
-  vehicle,
-  userId,
-}: {
+interface UnsyncedVehicleViewProps {
   vehicle: StoredVehicle;
   userId: string;
-}): ReactNode {
+}
+
+/** Says why the account of `userId` has no online copy of `vehicle`, to which a grant could refer. */
+export function UnsyncedVehicleView({ vehicle, userId }: UnsyncedVehicleViewProps): ReactNode {
   const { syncEngine } = useRuntime();
   const isSyncEnabled = usePreference('syncEnabled');
   const sync = useMutation({ mutationFn: () => syncEngine.syncNow() });

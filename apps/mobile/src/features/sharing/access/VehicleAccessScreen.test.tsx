@@ -62,7 +62,7 @@ describe('inviting', () => {
     await typeEmail('g');
 
     expect(screen.getByLabelText('Their e-mail')).toHaveDisplayValue('g');
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('refuses an incomplete address without a request', async () => {
@@ -137,7 +137,7 @@ describe('the list', () => {
     await pressButton('Revoke access');
 
     expect(await screen.findByText(/They may still have access/)).toBeOnTheScreen();
-    expect(screen.queryByText('Access revoked')).toBeNull();
+    expect(screen.queryByText('Access revoked')).not.toBeOnTheScreen();
   });
 });
 
@@ -157,5 +157,5 @@ it('hides the grantees after sign-out', async () => {
   await act(() => runtime.accountSession.signOut());
 
   expect(screen.getByText('You are signed out')).toBeOnTheScreen();
-  expect(screen.queryByText('tuner@example.com')).toBeNull();
+  expect(screen.queryByText('tuner@example.com')).not.toBeOnTheScreen();
 });

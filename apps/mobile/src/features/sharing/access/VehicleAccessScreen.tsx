@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { StoredVehicle } from '../../../database/vehicleRepository';
 import { Screen } from '../../../ui/Screen';
 import { BackHeader } from '../../../ui/ScreenHeader';
-import { getActiveUserId } from '../../account/accountSession';
-import { useAccount } from '../../account/useAccount';
+import { useActiveUserId } from '../../account/useAccount';
 import { ParkedOnly } from '../../parkedLock/ParkedOnly';
 import { RouteVehicleLoader } from '../../vehicles/RouteVehicleLoader';
 import { SignInRequiredView } from '../SignInRequiredView';
@@ -13,7 +12,7 @@ import { InvitationForm } from './InvitationForm';
 import { UnsyncedVehicleView } from './UnsyncedVehicleView';
 
 function VehicleAccess({ vehicle }: { vehicle: StoredVehicle }): ReactNode {
-  const activeUserId = getActiveUserId(useAccount());
+  const activeUserId = useActiveUserId();
   if (activeUserId === null) return <SignInRequiredView />;
   return (
     <ParkedOnly>

@@ -19,14 +19,13 @@ import { useAnnouncement } from '../../../ui/useAnnouncement';
 
 const TITLE = 'Your link is ready';
 
-/** The server keeps only a hash of the link's token, so this is the one time that `url` can be shown. */
-export function CreatedLinkCard({
-  url,
-  onCreateAnother,
-}: {
+interface CreatedLinkCardProps {
   url: string;
   onCreateAnother: () => void;
-}): ReactNode {
+}
+
+/** The server keeps only a hash of the link's token, so this is the one time that `url` can be shown. */
+export function CreatedLinkCard({ url, onCreateAnother }: CreatedLinkCardProps): ReactNode {
   const { systemUi } = useServices();
   const showToast = useShowToast();
   useAnnouncement(TITLE);

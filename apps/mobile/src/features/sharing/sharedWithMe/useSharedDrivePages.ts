@@ -6,7 +6,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useRefetchOnReturn } from '../useRefetchOnReturn';
 import { useSharingQueryKey } from '../useSharingQuery';
 
-function joinPages({ pages }: InfiniteData<DrivePage>): ListedDrive[] {
+function flattenPages({ pages }: InfiniteData<DrivePage>): ListedDrive[] {
   return pages.flatMap(({ drives }) => drives);
 }
 
@@ -21,7 +21,7 @@ export function useSharedDrivePages(vehicleId: string): UseInfiniteQueryResult<L
       ),
     initialPageParam: undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: joinPages,
+    select: flattenPages,
     gcTime: 0,
   });
   useRefetchOnReturn(query.refetch);
