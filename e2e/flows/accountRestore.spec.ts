@@ -1,8 +1,8 @@
 import { expect, mergeTests } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../apps/server/test/testData';
-import { createAccountForms } from '../support/phoneAccountForms';
 import { storePhoneDrive } from '../support/phoneDrives';
+import { submitCredentials } from '../support/phoneForms';
 import { createPhone, phoneTest } from '../support/phoneTest';
 import { serverTest } from '../support/serverTest';
 
@@ -33,15 +33,14 @@ test('a drive recorded before sign-up comes back on a second phone', async ({
   phonePreviewUrl,
   server,
 }) => {
-  const forms = createAccountForms(page);
   await phone.launchApp({ serverUrl: server.url });
   const driveId = await storePhoneDrive(phone, OVERHEATING_DRIVE);
   await phone.openRoute('/settings/account');
-  await forms.pressButton('Create account');
-  await forms.submitCredentials('Driver@Example.com ', TEST_PASSWORD, 'Send code');
+  await phone.pressButton('Create account');
+  await submitCredentials(phone, 'Driver@Example.com ', TEST_PASSWORD, 'Send code');
   await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await forms.fillField('6-digit code', server.mailer.getLatestCode('driver@example.com'));
-  await forms.pressButton('Add to account');
+  await phone.fillField('6-digit code', server.mailer.getLatestCode('driver@example.com'));
+  await phone.pressButton('Add to account');
   await expect
     .poll(() => phone.runInApp(({ runtime }, id) => runtime.driveRepository.findDrive(id), driveId))
     .toMatchObject({ syncState: 'synced' });
@@ -49,11 +48,7 @@ test('a drive recorded before sign-up comes back on a second phone', async ({
   const secondPhone = createPhone(await browser.newPage(), phonePreviewUrl);
   await secondPhone.launchApp({ serverUrl: server.url });
   await secondPhone.openRoute('/settings/account/sign-in');
-  await createAccountForms(secondPhone.page).submitCredentials(
-    'driver@example.com',
-    TEST_PASSWORD,
-    'Sign in',
-  );
+  await submitCredentials(secondPhone, 'driver@example.com', TEST_PASSWORD, 'Sign in');
   await expect(secondPhone.page.getByText('Your account is up to date.')).toBeVisible();
   await secondPhone.openRoute('/history');
   await expect(secondPhone.page.getByText('Online only')).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { completeFirstLaunch } from '../support/phoneForms';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 import { loadLog, openSimulatorTab } from '../support/simulatorControls';
@@ -15,11 +16,7 @@ async function restartIntoHistory(page) {
 }
 
 test('a new user pairs, records a drive and finds it in History after a restart', async ({ page, phone }) => {
-  await phone.launchApp({ preferences: { safetyAcknowledged: false, hasCompletedSetup: false } });
-  await page.getByRole('button', { name: 'I understand' }).click();
-  await page.getByText('EMULOGGER').click();
-  await page.getByRole('textbox').fill('Silvia S15');
-  await page.keyboard.press('Enter');
+  await completeFirstLaunch(phone);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Oil temp.*9\d/ })).toBeVisible();
 

@@ -1,6 +1,8 @@
 import { expect, mergeTests } from '@playwright/test';
 
 import { launchSignedInPhone } from '../support/launchSignedInPhone';
+import { storePhoneDrive } from '../support/phoneDrives';
+import { setOnline } from '../support/phoneState';
 import { createPhone, phoneTest } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 import { serverTest } from '../support/serverTest';
@@ -25,7 +27,7 @@ const test = mergeTests(phoneTest, serverTest).extend({
 test('acceptance check 8: offline sync', async ({ page, phone, laptop, server, owner }) => {
   await launchSignedInPhone(phone, server, owner);
   await rememberInterface(phone);
-  await phone.runInApp(({ services }) => services.networkMonitor.setOnline(false));
+  await setOnline(phone, false);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Record', exact: true }).click();
@@ -37,7 +39,7 @@ test('acceptance check 8: offline sync', async ({ page, phone, laptop, server, o
   await phone.openRoute('/history');
   await expect(page.getByText('Pending')).toBeVisible();
 
-  await phone.runInApp(({ services }) => services.networkMonitor.setOnline(true));
+  await setOnline(phone, true);
   await expect(page.getByText('Synced')).toBeVisible();
 
   await laptop.signIn(owner);
@@ -93,9 +95,7 @@ test('acceptance check 9: access grant and revoke', async ({
 
 test('acceptance check 10: share link', async ({ page, phone, laptop, server, owner }) => {
   await launchSignedInPhone(phone, server, owner);
-  const driveId = await phone.runInApp(({ storeGeneratedDrive }) =>
-    storeGeneratedDrive({ name: 'Track session 3' }),
-  );
+  const driveId = await storePhoneDrive(phone, { name: 'Track session 3' });
   await phone.openRoute(`/drives/${driveId}`);
 
   await page.getByRole('button', { name: 'Share', exact: true }).click();

@@ -2,8 +2,9 @@ import { expect, mergeTests } from '@playwright/test';
 
 import { buildChunks, buildTestDrive, TEST_PASSWORD } from '../../apps/server/test/testData';
 import { launchSignedInPhone } from '../support/launchSignedInPhone';
-import { createAccountForms } from '../support/phoneAccountForms';
 import { storePhoneDrive } from '../support/phoneDrives';
+import { submitCredentials } from '../support/phoneForms';
+import { setOnline } from '../support/phoneState';
 import { phoneTest } from '../support/phoneTest';
 import { serverTest } from '../support/serverTest';
 
@@ -12,23 +13,10 @@ const REFUSAL_TEXT = 'The vehicle of this drive is not in your account. Assign a
 const test = mergeTests(phoneTest, serverTest).extend({
   email: ({ hasLongContent }, provideFixture) =>
     provideFixture(hasLongContent ? 'maximilian.featherstonehaugh@example.com' : 'owner@example.com'),
-
-  /** Captures the screen once it shows `text`. */
-  captureState: ({ page, captureScreen }, provideFixture) =>
-    provideFixture(async (name: string, text: string) => {
-      const stateText = page.getByText(text).filter({ visible: true }).first();
-      await expect(stateText).toBeVisible();
-      await stateText.scrollIntoViewIfNeeded();
-      await captureScreen(name);
-    }),
 });
 
-function setOnline(phone, isOnline: boolean) {
-  return phone.runInApp(({ services }, value) => services.networkMonitor.setOnline(value), isOnline);
-}
-
 /** Delays the requests that match `urlPattern` until the returned function is called. */
-async function holdRequests(page, urlPattern: RegExp) {
+async function delayRequests(page, urlPattern: RegExp) {
   let releaseRequests: () => void;
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
   await page.route(urlPattern, (route) => release.then(() => route.continue()));
@@ -36,7 +24,6 @@ async function holdRequests(page, urlPattern: RegExp) {
 }
 
 test('account forms', async ({ page, phone, server, email, captureState }) => {
-  const { pressButton, fillField, submitCredentials } = createAccountForms(page);
   await phone.launchApp({ serverUrl: server.url });
   for (const seed of [1, 2, 3]) await storePhoneDrive(phone, { seed });
 
@@ -45,31 +32,31 @@ test('account forms', async ({ page, phone, server, email, captureState }) => {
   await page.getByRole('button', { name: /^Account/ }).click();
   await captureState('account-signed-out', 'Keep every drive');
 
-  await pressButton('Sign in');
+  await phone.pressButton('Sign in');
   await captureState('account-sign-in', 'Welcome back');
-  await submitCredentials(email, 'wrong password', 'Sign in');
+  await submitCredentials(phone, email, 'wrong password', 'Sign in');
   await captureState('account-sign-in-refused', 'The e-mail address or password is wrong.');
   await setOnline(phone, false);
-  await pressButton('Sign in');
+  await phone.pressButton('Sign in');
   await captureState('account-sign-in-offline', "Can't sign in right now");
   await setOnline(phone, true);
 
-  await pressButton('Forgot password?');
+  await phone.pressButton('Forgot password?');
   await captureState('account-reset-password', 'Choose a new password');
-  await pressButton('Back');
-  await pressButton('Create an account');
-  await submitCredentials('owner@example', 'short', 'Send code');
+  await phone.pressButton('Back');
+  await phone.pressButton('Create an account');
+  await submitCredentials(phone, 'owner@example', 'short', 'Send code');
   await captureState('account-sign-up-invalid', 'Use at least 8 characters.');
 
-  await submitCredentials(email, TEST_PASSWORD, 'Send code');
-  await fillField('6-digit code', '482');
+  await submitCredentials(phone, email, TEST_PASSWORD, 'Send code');
+  await phone.fillField('6-digit code', '482');
   await captureState('account-code', 'Check your e-mail');
   const code = server.mailer.getLatestCode(email);
-  await fillField('6-digit code', code === '000000' ? '111111' : '000000');
+  await phone.fillField('6-digit code', code === '000000' ? '111111' : '000000');
   await captureState('account-code-wrong', 'That code is wrong');
-  await fillField('6-digit code', code);
+  await phone.fillField('6-digit code', code);
   await captureState('account-adoption', 'Add 3 drives to your account?');
-  await pressButton('Not now');
+  await phone.pressButton('Not now');
   await captureState('account-adoption-declined', 'Synced just now');
 
   await phone.runInApp(({ runtime, services }) =>
@@ -79,7 +66,6 @@ test('account forms', async ({ page, phone, server, email, captureState }) => {
 });
 
 test('sync states', async ({ page, phone, server, email, captureState }) => {
-  const { pressButton } = createAccountForms(page);
   await launchSignedInPhone(phone, server, await server.createAccount(email));
   const syncedDriveId = await storePhoneDrive(phone, { name: 'Morning drive', mode: 'road' });
   await phone.runInApp(({ runtime }) => runtime.syncEngine.syncNow());
@@ -88,7 +74,7 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   await phone.openRoute('/settings/account');
   await captureState('sync-done', 'Your account is up to date.');
   await page.route('**/api/sync', (route) => route.abort(), { times: 1 });
-  await pressButton('Sync now');
+  await phone.pressButton('Sync now');
   await captureState('sync-unreachable', "Can't sync right now");
 
   await setOnline(phone, false);
@@ -98,12 +84,12 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   await captureState('sync-offline', 'Waiting for a connection');
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await captureState('account-sign-out', "3 drives won't sync");
-  await pressButton('Cancel');
+  await phone.pressButton('Cancel');
 
   await page.route(`**/api/drives/${refusedDriveId}`, (route) =>
     route.fulfill({ status: 422, json: { error: { message: REFUSAL_TEXT, field: 'vehicleId' } } }),
   );
-  const releaseUpload = await holdRequests(page, /chunks\/3$/);
+  const releaseUpload = await delayRequests(page, /chunks\/3$/);
   await setOnline(phone, true);
   await captureState('sync-uploading', 'Uploading drive 2 of 3');
   await phone.openRoute('/history');
@@ -111,7 +97,7 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   releaseUpload();
   await phone.openRoute(`/drives/${refusedDriveId}`);
   await captureState('sync-failed-drive', REFUSAL_TEXT);
-  await pressButton('Back');
+  await phone.pressButton('Back');
   await phone.openRoute('/settings/account');
   await captureState('sync-failed', "1 drive didn't sync");
 
@@ -132,10 +118,11 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
 });
 
 test('downloads and account deletion', async ({ page, phone, server, email, captureState }) => {
-  const { pressButton, fillField } = createAccountForms(page);
   const owner = await server.createAccount(email);
   const uploadDrive = async () => owner.uploadDrive(await buildTestDrive({ chunks: buildChunks(4_800) }));
-  const [{ drive }] = [await uploadDrive(), await uploadDrive(), await uploadDrive()];
+  const { drive } = await uploadDrive();
+  await uploadDrive();
+  await uploadDrive();
   await launchSignedInPhone(phone, server, owner);
 
   await phone.openRoute('/history');
@@ -143,29 +130,29 @@ test('downloads and account deletion', async ({ page, phone, server, email, capt
   await setOnline(phone, false);
   await phone.openRoute(`/drives/${drive.id}`);
   await captureState('download-offline', "You're offline");
-  const releaseDownload = await holdRequests(page, /firstChunkIndex=5/);
+  const releaseDownload = await delayRequests(page, /firstChunkIndex=5/);
   await page.route(/firstChunkIndex=0/, (route) => route.abort(), { times: 1 });
   await setOnline(phone, true);
   await captureState('download-failed', "Can't download this drive");
-  await pressButton('Try again');
+  await phone.pressButton('Try again');
   await captureState('download-progress', '63%');
   releaseDownload();
   await expect(page.getByRole('heading', { name: 'Highlights' })).toBeVisible();
-  await pressButton('Back');
+  await phone.pressButton('Back');
 
   await phone.openRoute('/settings/account');
   await setOnline(phone, false);
-  await pressButton('Delete account');
+  await phone.pressButton('Delete account');
   await captureState('account-delete-offline', "Can't check your drives right now");
   await setOnline(phone, true);
-  await pressButton('Retry');
+  await phone.pressButton('Retry');
   await captureState('account-delete', '2 drives stored only online');
-  await fillField('Password', TEST_PASSWORD);
-  await pressButton('Delete my account');
+  await phone.fillField('Password', TEST_PASSWORD);
+  await phone.pressButton('Delete my account');
   await captureState('account-delete-warning', 'Lose 2 drives for good?');
-  await pressButton('Cancel');
-  await pressButton('Download 2 drives');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Download 2 drives');
   await captureState('account-delete-downloaded', 'All your drives are on this phone');
-  await pressButton('Delete my account');
+  await phone.pressButton('Delete my account');
   await captureState('account-deleted', 'Keep every drive');
 });

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { overrideChannels, setSimulatorState } from '../support/phoneState';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 
@@ -34,17 +35,12 @@ test('interface settings', async ({ page, phone, captureScreen, hasLongContent }
   await captureScreen('interface-vehicle');
   await page.getByRole('radio', { name: 'Silvia S15' }).click();
 
-  await phone.runInApp(({ services }) => services.ecuSimulator.overrideChannels({ speed: 50 }));
+  await overrideChannels(phone, { speed: 50 });
   await expect(page.getByRole('button', { name: 'Change interface' })).toBeDisabled();
   await captureScreen('interface-parked-only');
 });
 
 test('diagnostics', async ({ page, phone, captureScreen }) => {
-  const setSendingFrames = (isSendingFrames) =>
-    phone.runInApp(({ services }, changes) => services.ecuSimulator.store.setState(changes), {
-      isSendingFrames,
-    });
-
   await phone.openRoute('/settings/diagnostics');
   await expect(page.getByText('Connect one to see engine data')).toBeVisible();
   await captureScreen('diagnostics-no-interface');
@@ -52,11 +48,11 @@ test('diagnostics', async ({ page, phone, captureScreen }) => {
   // The graph fills in real time.
   await rememberInterface(phone);
   await page.waitForTimeout(12_000);
-  await setSendingFrames(false);
+  await setSimulatorState(phone, { isSendingFrames: false });
   await expect(page.getByText('The interface sent no data')).toBeVisible();
   await captureScreen('diagnostics-silent');
 
-  await setSendingFrames(true);
+  await setSimulatorState(phone, { isSendingFrames: true });
   await page.waitForTimeout(8_000);
   await captureScreen('diagnostics');
 

@@ -1,50 +1,42 @@
 import { expect } from '@playwright/test';
 
+import { setSimulatorState } from '../support/phoneState';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 
-test('recording states', async ({ page, phone, captureScreen }) => {
-  const setSimulator = (state) =>
-    phone.runInApp(({ services }, changes) => services.ecuSimulator.store.setState(changes), state);
-  const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
-
-  async function captureState(name, locator) {
-    await expect(locator).toBeVisible({ timeout: 60_000 });
-    await captureScreen(`recording-${name}`);
-  }
-
+test('recording states', async ({ page, phone, captureState }) => {
   await phone.launchApp({ preferences: { gpsEnabled: true } });
   await rememberInterface(phone);
-  await setSimulator({ mode: 'track', hasGpsSignal: false });
-  await pressButton('Record');
-  await captureState('gps-searching', page.getByLabel('Searching for GPS'));
+  await setSimulatorState(phone, { mode: 'track', hasGpsSignal: false });
+  await phone.pressButton('Record');
+  await captureState('recording-gps-searching', page.getByLabel('Searching for GPS'));
 
-  await setSimulator({ hasGpsSignal: true });
+  await setSimulatorState(phone, { hasGpsSignal: true });
   await page.waitForFunction(() => globalThis.devHandle.runtime.parkedLock.store.getState().isMoving);
-  await captureState('active', page.getByLabel('GPS is following your route'));
+  await captureState('recording-active', page.getByLabel('GPS is following your route'));
 
-  await pressButton('Stop');
-  await captureState('stopped-while-moving', page.getByText('Drive saved'));
+  await phone.pressButton('Stop');
+  await captureState('recording-stopped-while-moving', 'Drive saved');
   await expect(page.getByText('Drive saved')).toBeHidden();
 
-  await pressButton('Record');
-  await setSimulator({ mode: 'parked' });
+  await phone.pressButton('Record');
+  await setSimulatorState(phone, { mode: 'parked' });
   await page.waitForFunction(() => !globalThis.devHandle.runtime.parkedLock.store.getState().isMoving);
-  await setSimulator({ isSendingFrames: false });
+  await setSimulatorState(phone, { isSendingFrames: false });
   await expect(page.getByText('Lost', { exact: true })).toBeVisible();
   // Skips the 10 minutes of silence.
   await phone.runInApp(({ services: { clock } }) => {
     const { getMonotonicMs } = clock;
     clock.getMonotonicMs = () => getMonotonicMs() + 10 * 60_000;
   });
-  await captureState('waiting', page.getByText('A new drive starts by itself'));
+  await captureState('recording-waiting', 'A new drive starts by itself');
 
   await phone.runInApp(({ runtime }) => runtime.database.selectRows('PRAGMA query_only = ON'));
-  await setSimulator({ isSendingFrames: true });
-  await captureState('write-failed', page.getByText("Can't save this drive"));
+  await setSimulatorState(phone, { isSendingFrames: true });
+  await captureState('recording-write-failed', "Can't save this drive");
 
-  await pressButton('Stop');
-  await captureState('not-saved', page.getByText('Drive not saved yet'));
+  await phone.pressButton('Stop');
+  await captureState('recording-not-saved', 'Drive not saved yet');
 });
 
 const GPS_STATES = [
@@ -71,7 +63,7 @@ const GPS_STATES = [
 
 test('GPS states', async ({ page, phone, captureScreen }) => {
   await phone.launchApp({ preferences: { automaticRecordingEnabled: true } });
-  await phone.runInApp(({ services }) => services.ecuSimulator.store.setState({ isEngineRunning: false }));
+  await setSimulatorState(phone, { isEngineRunning: false });
   await rememberInterface(phone);
   await page.getByRole('button', { name: 'GPS is off' }).click();
   await expect(page.getByRole('heading', { name: 'GPS is off' })).toBeVisible();

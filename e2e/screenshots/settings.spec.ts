@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { overrideChannels } from '../support/phoneState';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 
@@ -50,9 +51,7 @@ test('alerts', async ({ page, phone, captureScreen }) => {
 
 test('settings while moving', async ({ page, phone, captureScreen }) => {
   await phone.launchApp();
-  await phone.runInApp(({ services }) =>
-    services.ecuSimulator.overrideChannels({ speed: 80, coolantTemp: 109 }),
-  );
+  await overrideChannels(phone, { speed: 80, coolantTemp: 109 });
   await rememberInterface(phone);
   await expect(page.getByText('Coolant too hot')).toBeVisible();
 

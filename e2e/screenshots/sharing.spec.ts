@@ -4,6 +4,9 @@ import { expect, mergeTests } from '@playwright/test';
 
 import { buildDriveUpload } from '../../apps/server/dev/buildDriveUpload';
 import { launchSignedInPhone } from '../support/launchSignedInPhone';
+import { LONG_VEHICLE_NAME } from '../support/longContent';
+import { storePhoneDrive } from '../support/phoneDrives';
+import { setOnline } from '../support/phoneState';
 import { phoneTest } from '../support/phoneTest';
 import { serverTest } from '../support/serverTest';
 
@@ -14,23 +17,11 @@ const test = mergeTests(phoneTest, serverTest).extend({
   vehicle: async ({ owner, hasLongContent }, provideFixture) => {
     await provideFixture(
       await owner.uploadVehicle({
-        name: hasLongContent ? 'Silvia S15 Spec-R time attack, new turbo' : 'Silvia S15',
+        name: hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15',
       }),
     );
   },
-
-  /** Captures the screen once it shows `text`. */
-  captureState: async ({ page, captureScreen }, provideFixture) => {
-    await provideFixture(async (name, text) => {
-      await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-      await captureScreen(name);
-    });
-  },
 });
-
-const pressButton = (phone, name) => phone.page.getByRole('button', { name }).first().click();
-const setOnline = (phone, isOnline) =>
-  phone.runInApp(({ services }, value) => services.networkMonitor.setOnline(value), isOnline);
 
 test('vehicle access', async ({ phone, server, owner, mechanic, vehicle, hasLongContent, captureState }) => {
   await launchSignedInPhone(phone, server, owner);
@@ -40,18 +31,18 @@ test('vehicle access', async ({ phone, server, owner, mechanic, vehicle, hasLong
   await owner.grantAccess(vehicle.id, mechanic, true);
   await owner.inviteGrantee(vehicle.id, hasLongContent ? LONG_EMAIL : 'garage@example.com');
   await setOnline(phone, false);
-  await phone.page.getByLabel('Their e-mail').fill(mechanic.user.email);
-  await pressButton(phone, 'Send invitation');
+  await phone.fillField('Their e-mail', mechanic.user.email);
+  await phone.pressButton('Send invitation');
   await captureState('access-offline', "Can't send the invitation");
 
   await setOnline(phone, true);
-  await pressButton(phone, 'Send invitation');
+  await phone.pressButton('Send invitation');
   await captureState('access-field-error', 'This person already has access.');
   await captureState('access-list', 'Invited today');
 
-  await pressButton(phone, 'Revoke mechanic@example.com');
+  await phone.pressButton('Revoke mechanic@example.com');
   await captureState('access-revoke', 'Revoke access?');
-  await pressButton(phone, 'Revoke access');
+  await phone.pressButton('Revoke access');
   await captureState('access-revoked', 'Access revoked');
 });
 
@@ -72,8 +63,8 @@ test('vehicle access before the vehicle has synced', async ({
 
   await phone.openRoute(`/vehicles/${localVehicle.id}/access`);
   await captureState('access-sync-off', 'Sync is off');
-  await pressButton(phone, 'Turn on sync');
-  await pressButton(phone, 'Sync now');
+  await phone.pressButton('Turn on sync');
+  await phone.pressButton('Sync now');
   await captureState('access-not-synced', 'It could not be uploaded.');
   await phone.runInApp(({ runtime }) => runtime.accountSession.signOut());
   await captureState('access-signed-out', 'You are signed out');
@@ -82,27 +73,27 @@ test('vehicle access before the vehicle has synced', async ({
 test('share link sheet', async ({ phone, server, owner, vehicle, captureState }) => {
   await launchSignedInPhone(phone, server, owner);
   await setOnline(phone, false);
-  const driveOptions = { name: 'Track session 3', durationMs: 240_000, vehicleId: vehicle.id };
-  const driveId = await phone.runInApp(
-    ({ storeGeneratedDrive }, options) => storeGeneratedDrive(options),
-    driveOptions,
-  );
+  const driveId = await storePhoneDrive(phone, {
+    name: 'Track session 3',
+    durationMs: 240_000,
+    vehicleId: vehicle.id,
+  });
   await phone.openRoute(`/drives/${driveId}`);
-  await pressButton(phone, 'Share');
+  await phone.pressButton('Share');
   await captureState('share-not-synced', 'Waiting to upload');
 
   await setOnline(phone, true);
   await captureState('share-no-links', 'This drive has no active links.');
   await phone.page.getByRole('radio', { name: '30 days' }).click();
   await phone.page.getByRole('switch', { name: 'Include route' }).click();
-  await pressButton(phone, 'Create link');
+  await phone.pressButton('Create link');
   await captureState('share-created', 'Your link is ready');
-  await pressButton(phone, 'New link');
+  await phone.pressButton('New link');
   await captureState('share-active-links', 'with route');
 
   await setOnline(phone, false);
-  await pressButton(phone, 'Revoke link:');
-  await pressButton(phone, 'Revoke link');
+  await phone.pressButton(/^Revoke link:/);
+  await phone.pressButton('Revoke link');
   await captureState('share-revoke-offline', 'The link may still work.');
 });
 
@@ -133,20 +124,20 @@ test('shared with me', async ({ phone, server, owner, mechanic, vehicle, hasLong
     year: 1994,
   });
   await otherOwner.inviteGrantee(otherVehicle.id, mechanic.user.email, true);
-  await pressButton(phone, 'Check again');
+  await phone.pressButton('Check again');
   await captureState('shared-vehicles', 'Silvia S15');
 
-  await pressButton(phone, 'Track MX-5');
+  await phone.pressButton(/Track MX-5/);
   await captureState('shared-history-empty', 'They appear here');
-  await pressButton(phone, 'Back');
-  await pressButton(phone, 'Silvia S15');
+  await phone.pressButton('Back');
+  await phone.pressButton(/Silvia S15/);
   await captureState('shared-history', 'Track session 3');
-  await pressButton(phone, 'Track session 3');
+  await phone.pressButton(/Track session 3/);
   await expect(phone.page.getByText('Route not shared')).toBeVisible();
   await phone.page.waitForLoadState('networkidle');
   await captureState('shared-drive', 'Route not shared');
 
   await owner.sendRequest(sharingEndpoints.revokeGrant, { params: { grantId: grant.id } });
-  await pressButton(phone, 'Back');
+  await phone.pressButton('Back');
   await captureState('shared-revoked', 'No longer shared with you');
 });

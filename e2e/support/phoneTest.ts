@@ -1,4 +1,5 @@
 import { IMPERIAL_UNITS, METRIC_UNITS } from '@engine-telemetry/core/telemetry/units';
+import { expect, type Locator } from '@playwright/test';
 
 import { baseTest } from './baseTest';
 
@@ -32,7 +33,17 @@ export function createPhone(page, phonePreviewUrl, defaultPreferences = {}) {
     });
   }
 
-  return { page, launchApp, openRoute, runInApp };
+  /** Presses the last button named `name`, which is the one in a sheet when a sheet is open. */
+  function pressButton(name: string | RegExp) {
+    return page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  /** Screens lower in the stack stay in the page, so only visible fields count. */
+  function fillField(label: string, text: string) {
+    return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  }
+
+  return { page, launchApp, openRoute, runInApp, pressButton, fillField };
 }
 
 export const phoneTest = baseTest.extend({
@@ -45,5 +56,16 @@ export const phoneTest = baseTest.extend({
         units: hasLongContent ? IMPERIAL_UNITS : METRIC_UNITS,
       }),
     );
+  },
+
+  /** Captures the screen once `target`, a text or a locator, is in view. */
+  captureState: async ({ page, captureScreen }, provideFixture) => {
+    await provideFixture(async (name: string, target: string | Locator) => {
+      const matches = typeof target === 'string' ? page.getByText(target) : target;
+      const locator = matches.filter({ visible: true }).first();
+      await expect(locator).toBeVisible();
+      await locator.scrollIntoViewIfNeeded();
+      await captureScreen(name);
+    });
   },
 });

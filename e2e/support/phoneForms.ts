@@ -1,0 +1,14 @@
+export async function submitCredentials(phone, email: string, password: string, buttonName: string) {
+  await phone.fillField('E-mail', email);
+  await phone.fillField('Password', password);
+  await phone.pressButton(buttonName);
+}
+
+/** Launches a fresh install, acknowledges the safety notice, pairs the logger and names the car "Silvia S15". */
+export async function completeFirstLaunch(phone) {
+  await phone.launchApp({ preferences: { safetyAcknowledged: false, hasCompletedSetup: false } });
+  await phone.pressButton('I understand');
+  await phone.pressButton(/EMULOGGER/);
+  await phone.fillField('Name', 'Silvia S15');
+  await phone.page.keyboard.press('Enter');
+}
