@@ -8,11 +8,27 @@ export const THUMBNAIL_SIZE = 100;
 export const MAX_THUMBNAIL_POINT_COUNT = 64;
 
 const statisticSchema = v.nullable(finiteNumberSchema);
-const thumbnailCoordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(THUMBNAIL_SIZE));
+
+function isThumbnailCoordinate(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value <= THUMBNAIL_SIZE;
+}
+
+// v.tuple() allocates result objects per point, and a sync snapshot holds thousands of thumbnails.
+function isThumbnailPoint(point: unknown): boolean {
+  return (
+    Array.isArray(point) &&
+    point.length === 2 &&
+    isThumbnailCoordinate(point[0]) &&
+    isThumbnailCoordinate(point[1])
+  );
+}
 
 /** A polyline of `[x, y]` points in a square of `THUMBNAIL_SIZE`, with y pointing down. Empty without data. */
 const thumbnailSchema = v.pipe(
-  v.array(v.tuple([thumbnailCoordinateSchema, thumbnailCoordinateSchema])),
+  v.custom<[x: number, y: number][]>(
+    (input) => Array.isArray(input) && input.every(isThumbnailPoint),
+    `must be an array of [x, y] points from 0 to ${THUMBNAIL_SIZE}`,
+  ),
   v.maxLength(MAX_THUMBNAIL_POINT_COUNT),
 );
 

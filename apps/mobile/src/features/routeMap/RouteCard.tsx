@@ -49,7 +49,7 @@ export function RouteCard({ height = 150, ...routeProps }: RouteCardProps): Reac
         ) : (
           <CoordinateExcerpt route={routeProps.route} onPress={openFullScreen} />
         )}
-      </Card>{' '}
+      </Card>
       {isFullScreen && (
         <FullScreenRoute
           {...viewProps}
