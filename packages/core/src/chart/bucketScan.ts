@@ -1,7 +1,7 @@
 export const NO_INDEX = -1;
 
 /** Indexes into a column. Each is `NO_INDEX` when the bucket has no such entry. */
-export interface BucketScan {
+interface BucketScan {
   minIndex: number;
   maxIndex: number;
   firstGapIndex: number;

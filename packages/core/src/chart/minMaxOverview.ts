@@ -5,7 +5,7 @@ import type { DriveSamples } from '../drives/driveSamples';
 import { CHANNEL_KEYS, type ChannelKey } from '../telemetry/channels';
 import { NO_INDEX, scanBucket } from './bucketScan';
 
-export const MAX_OVERVIEW_BUCKET_COUNT = 480;
+const MAX_OVERVIEW_BUCKET_COUNT = 480;
 
 // v.array() allocates a result object per element, and an overview has up to 19,200 elements.
 const extremesSchema = v.pipe(

@@ -39,6 +39,7 @@ export function createLineSeries(
   return {
     id,
     type: 'line',
+    // @ts-expect-error echarts reads a typed array with `dimensions` for any series, but its line type omits it.
     data: toCoordinates(data),
     dimensions: ['x', 'y'],
     silent: true,

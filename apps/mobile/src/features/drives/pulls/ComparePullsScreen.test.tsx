@@ -91,7 +91,7 @@ describe('Compare pulls', () => {
   it('explains that pulls without boost, mixture and ignition angle cannot be compared', async () => {
     const { rpm, tps } = createPullColumns(1);
 
-    await renderComparison({ rpm, tps });
+    await renderComparison({ rpm, tps, boost: repeatValue(null, 100).fill(0, 60) });
 
     expect(screen.getByText('Nothing to compare')).toBeOnTheScreen();
   });
