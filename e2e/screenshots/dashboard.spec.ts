@@ -23,6 +23,8 @@ const LIVE_VALUES = {
   iat: 38,
   tps: 100,
 };
+/** A 360 dp Android phone in landscape, without its status and navigation bars. */
+const MIN_WINDOW_HEIGHT = 312;
 const TEN_TILES = [
   'rpm',
   'boost',
@@ -106,6 +108,10 @@ test('dashboard', async ({ page, phone, captureScreen, hasLongContent }) => {
   await expect(page.getByText('Check engine')).toBeHidden();
   await setTiles(TEN_TILES);
   await captureWithText('Throttle', 'ten-tiles');
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ ...viewport, height: Math.max(viewport.height / 2, MIN_WINDOW_HEIGHT) });
+  await captureWithText('5840', 'short-window');
+  await page.setViewportSize(viewport);
   await setTiles(['speed', 'oilTemp', 'manifoldPressure']);
   await captureWithText('Manifold pressure', 'three-tiles');
 

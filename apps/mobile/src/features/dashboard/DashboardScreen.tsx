@@ -12,11 +12,12 @@ import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { useIsScreenVisible } from '../../ui/screenVisibility';
 import { StateView } from '../../ui/StateView';
-import { useIsWideLayout } from '../../ui/useIsWideLayout';
 import { RecordBar } from '../recording/RecordBar';
 import { DashboardHeader } from './DashboardHeader';
 import { TileGrid } from './TileGrid';
 
+/** Half of a split screen can be wider than it is high, and still too narrow for four columns. */
+const MIN_WIDE_WIDTH = 560;
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 const MAX_COMPACT_HEIGHT = 700;
 
@@ -46,8 +47,8 @@ function DisclaimerFooter(): ReactNode {
 
 function GaugeDashboard(): ReactNode {
   useKeepAwakeWhileVisible();
-  const { height } = useWindowDimensions();
-  const isWide = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WIDTH;
   const isLandscapePhone = isWide && height <= MAX_LANDSCAPE_PHONE_HEIGHT;
   const stackedArrangement = isWide ? 'stackedWide' : 'stacked';
 

@@ -24,3 +24,21 @@ it.each([
 
   expect(new Set(offsets)).toEqual(new Set(expectedOffsets));
 });
+
+it('adds a column when the system bars of a phone in landscape leave too little height', () => {
+  const frames = getTileFrames(10, { width: 792, height: 185 }, 'sideBySide');
+
+  expect(frames).toHaveLength(10);
+  expect(frames.slice(0, 5).map(({ left }) => left)).toEqual([0, 160, 320, 480, 640]);
+});
+
+it.each([
+  { height: 243, expectedTileCount: 6 },
+  { height: 93, expectedTileCount: 2 },
+  { height: 20, expectedTileCount: 0 },
+])(
+  'keeps $expectedTileCount tiles in a grid that is $height points high',
+  ({ height, expectedTileCount }) => {
+    expect(getTileFrames(10, { width: 384, height }, 'stacked')).toHaveLength(expectedTileCount);
+  },
+);

@@ -2,7 +2,7 @@ import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 
 export const DIAL_COUNT = 2;
 
-/** `stacked` and `stackedWide` put the dials above two or four columns; `sideBySide` puts them left of two. */
+/** `stacked` and `stackedWide` put the dials above two or four columns; `sideBySide` puts them left of two or more. */
 export type TileArrangement = 'stacked' | 'stackedWide' | 'sideBySide';
 
 export interface Size {
@@ -17,6 +17,9 @@ export interface TileFrame extends Size {
 
 /** The height of the dial row as a multiple of another row's height. */
 const DIAL_ROW_WEIGHTS = { stacked: 1.55, stackedWide: 2.6 };
+
+/** Below this a value is unreadable, and Android throws once its computed font size reaches 0. */
+const MIN_TILE_SIZE: Size = { width: 90, height: 52 };
 
 /** Divides `area` into rows of `columnCount` frames. The frames of an incomplete last row share its width. */
 function divideArea(area: TileFrame, tileCount: number, columnCount: number): TileFrame[] {
@@ -33,18 +36,19 @@ function divideArea(area: TileFrame, tileCount: number, columnCount: number): Ti
   });
 }
 
-/** Returns one frame per tile. Together they fill `gridSize` exactly, so the dashboard never scrolls. */
-export function getTileFrames(tileCount: number, gridSize: Size, arrangement: TileArrangement): TileFrame[] {
+function arrangeTiles(tileCount: number, gridSize: Size, arrangement: TileArrangement): TileFrame[] {
   // Every frame is followed by one gap, so the area extends one gap beyond the grid.
   const area = { left: 0, top: 0, width: gridSize.width + LAYOUT.gap, height: gridSize.height + LAYOUT.gap };
   const barCount = tileCount - DIAL_COUNT;
   if (barCount <= 0) return divideArea(area, tileCount, area.width > area.height ? DIAL_COUNT : 1);
 
   if (arrangement === 'sideBySide') {
-    const width = area.width / 2;
+    const maxRowCount = Math.max(Math.floor(area.height / (MIN_TILE_SIZE.height + LAYOUT.gap)), 1);
+    const barColumnCount = Math.max(Math.ceil(barCount / maxRowCount), 2);
+    const dialsWidth = (area.width * DIAL_COUNT) / (DIAL_COUNT + barColumnCount);
     return [
-      ...divideArea({ ...area, width }, DIAL_COUNT, DIAL_COUNT),
-      ...divideArea({ ...area, left: width, width }, barCount, 2),
+      ...divideArea({ ...area, width: dialsWidth }, DIAL_COUNT, DIAL_COUNT),
+      ...divideArea({ ...area, left: dialsWidth, width: area.width - dialsWidth }, barCount, barColumnCount),
     ];
   }
 
@@ -57,4 +61,17 @@ export function getTileFrames(tileCount: number, gridSize: Size, arrangement: Ti
     ...divideArea({ ...area, height: dialHeight }, DIAL_COUNT, DIAL_COUNT / dialRowCount),
     ...divideArea({ ...area, top: dialHeight, height: area.height - dialHeight }, barCount, columnCount),
   ];
+}
+
+function isReadable({ width, height }: Size): boolean {
+  return width >= MIN_TILE_SIZE.width && height >= MIN_TILE_SIZE.height;
+}
+
+/**
+ * Returns frames that fill `gridSize` exactly, so the dashboard never scrolls. In a small window, such as Android's
+ * split screen, the last tiles get no frame.
+ */
+export function getTileFrames(tileCount: number, gridSize: Size, arrangement: TileArrangement): TileFrame[] {
+  const frames = arrangeTiles(tileCount, gridSize, arrangement);
+  return frames.every(isReadable) ? frames : getTileFrames(tileCount - 1, gridSize, arrangement);
 }
