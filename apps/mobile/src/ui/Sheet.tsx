@@ -24,7 +24,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. iOS presents one modal per parent, so mount one at a time. */
+/**
+ * A bottom sheet that is open while it is mounted. Mount one at a time, and none during a screen transition:
+ * iOS can refuse to present it, and the screen then stops responding.
+ */
 export function Sheet({ title, message, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -47,7 +50,9 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactN
       onShow={() => offsetY.set(withTiming(0, { duration: 180 }))}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView
+        style={[styles.backdrop, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         <Pressable role="button" aria-label="Close" onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
           <View style={styles.messages}>

@@ -1,5 +1,6 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { connectSimulator } from '../../../test/connectSimulator';
 import { renderSyncApp } from '../../../test/renderSyncApp';
@@ -103,21 +104,32 @@ describe('Account', () => {
 });
 
 describe('the adoption question after sign-in', () => {
+  async function openQuestion() {
+    const app = await renderSyncApp({
+      url: '/settings/account/sign-in',
+      isSignedIn: false,
+      prepare: (phone) => Promise.all([phone.storeDrive(), phone.storeDrive(), phone.storeVehicle()]),
+    });
+    await app.fillField('E-mail', OWNER_CREDENTIALS.email);
+    await app.fillField('Password', OWNER_CREDENTIALS.password);
+    await app.pressButton('Sign in');
+    expect(await screen.findByText('Add 2 drives and 1 vehicle to your account?')).toBeOnTheScreen();
+    return app;
+  }
+
+  it('presents no modal, because the sign-in screens are still closing', async () => {
+    await openQuestion();
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  });
+
   it.each([
     { answer: 'Add to account', expectedSyncState: 'synced' },
     { answer: 'Not now', expectedSyncState: 'local' },
   ])(
     'leaves the drives $expectedSyncState on "$answer"',
     async ({ answer, expectedSyncState: syncState }) => {
-      const app = await renderSyncApp({
-        url: '/settings/account/sign-in',
-        isSignedIn: false,
-        prepare: (phone) => Promise.all([phone.storeDrive(), phone.storeDrive(), phone.storeVehicle()]),
-      });
-      await app.fillField('E-mail', OWNER_CREDENTIALS.email);
-      await app.fillField('Password', OWNER_CREDENTIALS.password);
-      await app.pressButton('Sign in');
-      expect(await screen.findByText('Add 2 drives and 1 vehicle to your account?')).toBeOnTheScreen();
+      const app = await openQuestion();
 
       await app.pressButton(answer);
 

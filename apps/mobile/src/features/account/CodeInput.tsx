@@ -45,7 +45,8 @@ export function CodeInput({ code, hasError, onChangeCode }: CodeInputProps): Rea
         autoComplete="one-time-code"
         inputMode="numeric"
         keyboardAppearance={colorScheme}
-        caretHidden
+        // With `caretHidden`, Android offers no Paste.
+        cursorColor="transparent"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}

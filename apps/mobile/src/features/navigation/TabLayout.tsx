@@ -26,6 +26,8 @@ export function TabLayout(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height. Labels scale by default only on Android, where large text would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.medium,
