@@ -6,6 +6,7 @@ interface FakeSystemUiState {
   settingsOpenCount: number;
   copiedText: string | null;
   sharedText: string | null;
+  appearance: string;
   isKeptAwake: boolean;
 }
 
@@ -18,6 +19,7 @@ export function createFakeSystemUi(): FakeSystemUi {
     settingsOpenCount: 0,
     copiedText: null,
     sharedText: null,
+    appearance: 'system',
     isKeptAwake: false,
   }));
   const recordCall = (changes: Partial<FakeSystemUiState>): Promise<void> =>
@@ -27,6 +29,7 @@ export function createFakeSystemUi(): FakeSystemUi {
     openAppSettings: () => recordCall({ settingsOpenCount: store.getState().settingsOpenCount + 1 }),
     copyText: (copiedText) => recordCall({ copiedText }),
     shareText: (sharedText) => recordCall({ sharedText }),
+    setAppearance: (appearance) => store.setState({ appearance }),
     setKeepAwake: (isKeptAwake) => recordCall({ isKeptAwake }),
   };
 }

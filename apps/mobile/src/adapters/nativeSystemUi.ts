@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 
 import type { SystemUi } from '../services/systemUi';
 
@@ -13,6 +13,8 @@ export function createNativeSystemUi(): SystemUi {
     async shareText(text) {
       await Share.share({ message: text });
     },
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   };
 }

@@ -1,5 +1,5 @@
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
-import { act, screen } from '@testing-library/react-native';
+import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
 import { getNotificationTitles, isAlarmPlaying } from '../../../test/alertRecords';
 import { renderApp } from '../../../test/renderApp';
@@ -31,6 +31,14 @@ it('steps a threshold in Fahrenheit and stores it in Celsius', async () => {
 
   expect(screen.getByText('249')).toBeOnTheScreen();
   expect(getRules(app).oilTemp.threshold).toBeCloseTo(120.56);
+});
+
+it('hides the slider from screen readers, whose adjustments it would not save', async () => {
+  await renderApp({ url });
+
+  const slider = screen.getByLabelText('oil temperature limit', { includeHiddenElements: true });
+
+  expect(isHiddenFromAccessibility(slider)).toBe(true);
 });
 
 it('shows a hysteresis of 3 °C as 5.4 °F', async () => {

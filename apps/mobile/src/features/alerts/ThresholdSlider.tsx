@@ -15,12 +15,13 @@ interface ThresholdSliderProps {
   onRelease: (value: number) => void;
 }
 
+/** Hidden from screen readers, which use the stepper: their adjustments do not end with `onSlidingComplete`. */
 export function ThresholdSlider({ name, scale, value, onDrag, onRelease }: ThresholdSliderProps): ReactNode {
   const { colors } = useTheme();
   const isDisabled = use(DisabledContext);
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
-      <AppText aria-hidden variant="caption" color="textMuted">
+    <View aria-hidden style={[styles.row, isDisabled && styles.disabled]}>
+      <AppText variant="caption" color="textMuted">
         {scale.min}
       </AppText>
       <Slider
@@ -38,7 +39,7 @@ export function ThresholdSlider({ name, scale, value, onDrag, onRelease }: Thres
         thumbSize={24}
         style={styles.slider}
       />
-      <AppText aria-hidden variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted">
         {scale.max}
       </AppText>
     </View>

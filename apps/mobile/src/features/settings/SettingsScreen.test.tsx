@@ -28,6 +28,12 @@ it('applies the light appearance', async () => {
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#0B0E12' });
 });
 
+it('passes the appearance on to the system', async () => {
+  const { services } = await renderApp({ preferences: { appearance: 'light' } });
+
+  expect(services.systemUi.store.getState().appearance).toBe('light');
+});
+
 it('locks the settings while the car moves', async () => {
   await renderLiveApp({ url: '/settings', channelOverrides: { speed: 50 } });
 
