@@ -163,6 +163,17 @@ describe('a shared drive', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  it('leads to sign-in without a second set of tabs when the session has expired', async () => {
+    const { api, openDrive, pressButtons, getPathname } = await renderVehicles();
+    api.getDrive.mockRejectedValue(new ApiError({ status: 401, message: 'Sign in again.' }));
+    await openDrive();
+
+    await pressButtons(/^Sign in$/);
+
+    expect(getPathname()).toBe('/settings/account/sign-in');
+    expect(screen.getAllByLabelText('History', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   it('compares its pulls with the other drives of the vehicle', async () => {
     const { api, openDrive, pressButtons } = await renderVehicles();
     await openDrive();
