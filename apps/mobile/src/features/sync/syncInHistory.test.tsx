@@ -124,6 +124,19 @@ describe('deleting a synced drive while offline', () => {
   });
 });
 
+it('shows a notice while a delete waits for an upload', async () => {
+  const app = await renderHistory();
+  const [syncedDrive] = await app.listDrives();
+  app.requests.interceptOnce('putChunk', stallRequest);
+  await app.runAction(() => app.storeDrive());
+
+  await app.runAction(() => app.runtime.driveRepository.deleteDrive(syncedDrive.id));
+
+  expect(
+    await screen.findByText('Share links and access still work until the current upload ends.'),
+  ).toBeOnTheScreen();
+});
+
 describe('sharing a drive that has no online copy', () => {
   it.each([
     { ownerId: null, buttonName: 'Add', expectedText: 'Add 1 drive to your account?' },
