@@ -4,6 +4,7 @@ import { getThresholdScale, parseThreshold, toStoredThreshold } from './threshol
 it.each([
   ['oilTemp', METRIC_UNITS, { min: 60, max: 160, step: 1 }],
   ['oilTemp', IMPERIAL_UNITS, { min: 140, max: 320, step: 1 }],
+  ['coolantTemp', METRIC_UNITS, { min: 60, max: 130, step: 1 }],
   ['boost', METRIC_UNITS, { min: 0.3, max: 4, step: 0.05 }],
   ['boost', IMPERIAL_UNITS, { min: 4.5, max: 58, step: 0.5 }],
 ])('keeps the %s scale in %j inside the stored range', (channelKey, units, expected) => {

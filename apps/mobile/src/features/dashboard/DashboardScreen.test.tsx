@@ -15,6 +15,20 @@ it('offers Connect when no interface is remembered', async () => {
   expect(getButton('Connect')).toBeOnTheScreen();
 });
 
+it('shows the "Not a certified instrument" footer', async () => {
+  await renderLiveApp();
+
+  expect(screen.getByText('Not a certified instrument')).toBeOnTheScreen();
+});
+
+it('shows the banner of an alert whose channel has no tile', async () => {
+  const { sendValues } = await renderLiveApp({ preferences: { tileOrder: ['rpm'] } });
+
+  await sendValues({ coolantTemp: 110 }, 3_000);
+
+  expect(screen.getByText('Coolant too hot: 110 °C')).toBeOnTheScreen();
+});
+
 it('shows no idle RPM after key-off', async () => {
   const { stopFrames } = await renderLiveApp({ channelOverrides: { rpm: 850 } });
 
