@@ -1,3 +1,4 @@
+import { WEB_FIXTURE_DIRECTORY } from '../test/webFixtureDirectory';
 import { readProductionConfig } from './config';
 
 const ENVIRONMENT = {
@@ -5,6 +6,7 @@ const ENVIRONMENT = {
   PUBLIC_URL: 'https://telemetry.example.com',
   SMTP_URL: 'smtps://mail.example.com',
   MAIL_FROM: 'no-reply@example.com',
+  WEB_DIRECTORY: WEB_FIXTURE_DIRECTORY,
 };
 
 it('names every missing variable', () => {
@@ -37,6 +39,11 @@ it.each([
   ['PORT', '70000', 'must be an integer from 0 to 65535'],
   ['PORT', 'http', 'must be an integer from 0 to 65535'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, localhost', 'must list IP addresses, CIDR ranges or "loopback"'],
+  ['TRUSTED_PROXIES', '10.0.0.0/99', 'must list IP addresses, CIDR ranges or "loopback"'],
+  ['WEB_DIRECTORY', 'missing', 'must contain the web dashboard that "npm run build" writes'],
+  ['MAP_TILE_URL', 'https://tiles.example.com', 'must contain {z}, {x} and {y}'],
+  ['SMTP_URL', 'smtp://', 'must contain a host name'],
+  ['MAIL_FROM', 'Engine Telemetry', 'must contain an e-mail address'],
   ['LOG_LEVEL', 'loud', 'must be one of fatal, error, warn, info, debug, trace, silent'],
 ])('rejects %s=%s without quoting the value', (name, value, requirement) => {
   expect(() => readProductionConfig({ ...ENVIRONMENT, [name]: value })).toThrow(

@@ -1,10 +1,14 @@
-import { isIP } from 'node:net';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { MapTiles } from '@engine-telemetry/core/api/pageData';
+import { compile as compileProxyList } from '@fastify/proxy-addr';
 import * as v from 'valibot';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+
+/** src/ and dist/ are at the same depth, so this holds for the source and for the build. */
+const DEFAULT_WEB_DIRECTORY = path.join(__dirname, '../../web/dist');
 
 export interface Config {
   databaseUrl: string;
@@ -52,10 +56,14 @@ function createIntegerSchema(min: number, max: number): v.GenericSchema<string, 
   );
 }
 
+/** Uses Fastify's own parser, whose error would not name the variable. */
 function isProxyList(input: string): boolean {
-  return input
-    .split(/\s*,\s*/)
-    .every((entry) => entry === 'loopback' || isIP(entry.replace(/\/\d+$/, '')) !== 0);
+  try {
+    compileProxyList(input.split(/\s*,\s*/));
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 const httpUrlSchema = createUrlSchema(['https', 'http']);
@@ -78,15 +86,34 @@ const serverEntries = {
     v.pipe(v.string(), v.check(isProxyList, 'must list IP addresses, CIDR ranges or "loopback"')),
   ),
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
-  // src/ and dist/ are at the same depth, so the default holds for the source and for the build.
-  WEB_DIRECTORY: v.optional(v.string(), path.join(__dirname, '../../web/dist')),
-  MAP_TILE_URL: v.optional(httpUrlSchema),
+  WEB_DIRECTORY: v.optional(v.string(), DEFAULT_WEB_DIRECTORY),
+  MAP_TILE_URL: v.optional(
+    v.pipe(
+      httpUrlSchema,
+      v.check(
+        (input) => ['{z}', '{x}', '{y}'].every((placeholder) => input.includes(placeholder)),
+        'must contain {z}, {x} and {y}',
+      ),
+    ),
+  ),
   MAP_TILE_ATTRIBUTION: v.optional(v.string(), '© OpenStreetMap contributors'),
 };
 
-const smtpEntries = {
-  SMTP_URL: createUrlSchema(['smtps', 'smtp']),
-  MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must hold an e-mail address')),
+/** The dev server sends no mail, and starts while the web dashboard is still being built. */
+const productionEntries = {
+  ...serverEntries,
+  WEB_DIRECTORY: v.pipe(
+    serverEntries.WEB_DIRECTORY,
+    v.check(
+      (directory) => existsSync(path.join(directory, 'index.html')),
+      'must contain the web dashboard that "npm run build" writes',
+    ),
+  ),
+  SMTP_URL: v.pipe(
+    createUrlSchema(['smtps', 'smtp']),
+    v.check((input) => new URL(input).hostname !== '', 'must contain a host name'),
+  ),
+  MAIL_FROM: v.pipe(v.string(), v.regex(/\S@\S/, 'must contain an e-mail address')),
 };
 
 /** Throws one error that names every invalid variable. It quotes no value, because URLs hold passwords. */
@@ -124,6 +151,6 @@ export function readConfig(environment: Environment): Config {
 }
 
 export function readProductionConfig(environment: Environment): Config & SmtpConfig {
-  const variables = parseEnvironment({ ...serverEntries, ...smtpEntries }, environment);
+  const variables = parseEnvironment(productionEntries, environment);
   return { ...readConfig(environment), smtpUrl: variables.SMTP_URL, mailFrom: variables.MAIL_FROM };
 }

@@ -1,8 +1,5 @@
-import path from 'node:path';
-
 import { startTestServer, type TestServer } from './startTestServer';
-
-const WEB_FIXTURE_DIRECTORY = path.join(__dirname, 'webFixture');
+import { WEB_FIXTURE_DIRECTORY } from './webFixtureDirectory';
 
 /** Runs one server for all tests of a file. The returned object is filled in before the first test. */
 export function setUpTestServer(environment: Record<string, string> = {}): TestServer {

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { WEB_FIXTURE_DIRECTORY } from './webFixtureDirectory';
+
 const MAIN_PATH = path.join(__dirname, '../src/main.ts');
 
 export interface ServerProcess {
@@ -22,6 +24,7 @@ export async function startServerProcess(databaseUrl: string): Promise<ServerPro
       PUBLIC_URL: 'https://telemetry.example.com',
       SMTP_URL: 'smtp://mail.invalid',
       MAIL_FROM: 'no-reply@example.com',
+      WEB_DIRECTORY: WEB_FIXTURE_DIRECTORY,
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
