@@ -9,9 +9,9 @@ import type { Database } from '../src/database/database';
 export async function createAccount(
   database: Database,
   { email, password }: Credentials,
-  now: number,
+  nowEpochMs: number,
 ): Promise<Session> {
-  const user = await insertUser(database, { email, passwordHash: await hashSecret(password) }, now);
+  const user = await insertUser(database, { email, passwordHash: await hashSecret(password) }, nowEpochMs);
   if (user === undefined) throw new Error(`email ${email} already has an account`);
-  return createSession(database, user, now);
+  return createSession(database, user, nowEpochMs);
 }

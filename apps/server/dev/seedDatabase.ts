@@ -77,15 +77,21 @@ async function storeDrive(
   await completeDrive(database, ownerId, { ...completion, driveId: drive.id });
 }
 
-async function seedOwner(database: Database, now: number): Promise<void> {
-  const { user } = await createAccount(database, { email: OWNER_EMAIL, password: SEED_PASSWORD }, now);
+async function seedOwner(database: Database, nowEpochMs: number): Promise<void> {
+  const { user } = await createAccount(database, { email: OWNER_EMAIL, password: SEED_PASSWORD }, nowEpochMs);
   for (const { isShared, drives, ...details } of VEHICLE_SEEDS) {
     const vehicleId = randomUUID();
-    await upsertVehicle(database, user.id, { ...details, id: vehicleId, createdAt: now, updatedAt: now });
-    if (isShared) await insertGrant(database, { vehicleId, email: MECHANIC_EMAIL, includeRoute: true }, now);
+    await upsertVehicle(database, user.id, {
+      ...details,
+      id: vehicleId,
+      createdAt: nowEpochMs,
+      updatedAt: nowEpochMs,
+    });
+    if (isShared)
+      await insertGrant(database, { vehicleId, email: MECHANIC_EMAIL, includeRoute: true }, nowEpochMs);
 
     for (const { name, ageMs, ...options } of drives) {
-      const { chunks, alertEvents, startedAt } = generateDrive({ ...options, startedAt: now - ageMs });
+      const { chunks, alertEvents, startedAt } = generateDrive({ ...options, startedAt: nowEpochMs - ageMs });
       await storeDrive(
         database,
         user.id,
@@ -96,9 +102,9 @@ async function seedOwner(database: Database, now: number): Promise<void> {
 }
 
 /** Creates each of the two sample accounts unless it exists. */
-export async function seedDatabase(database: Database, now: number): Promise<void> {
-  if ((await findPasswordHash(database, OWNER_EMAIL)) === undefined) await seedOwner(database, now);
+export async function seedDatabase(database: Database, nowEpochMs: number): Promise<void> {
+  if ((await findPasswordHash(database, OWNER_EMAIL)) === undefined) await seedOwner(database, nowEpochMs);
   if ((await findPasswordHash(database, MECHANIC_EMAIL)) === undefined) {
-    await createAccount(database, { email: MECHANIC_EMAIL, password: SEED_PASSWORD }, now);
+    await createAccount(database, { email: MECHANIC_EMAIL, password: SEED_PASSWORD }, nowEpochMs);
   }
 }

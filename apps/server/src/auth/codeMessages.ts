@@ -8,12 +8,14 @@ interface CodeMessageInput extends CodeKey {
   hasAccount: boolean;
 }
 
-const LIFETIME_NOTE = `The code works once, for ${CODE_LIFETIME_MINUTES} minutes.`;
-
-function getContent({ purpose, code, hasAccount }: CodeMessageInput): {
+interface MessageContent {
   subject: string;
   paragraphs: string[];
-} {
+}
+
+const LIFETIME_NOTE = `The code works once, for ${CODE_LIFETIME_MINUTES} minutes.`;
+
+function buildMessageContent({ purpose, code, hasAccount }: CodeMessageInput): MessageContent {
   if (purpose === 'signUp') {
     return hasAccount
       ? {
@@ -42,7 +44,7 @@ function getContent({ purpose, code, hasAccount }: CodeMessageInput): {
 
 /** Every request gets a message, so only the address's owner learns whether it has an account. */
 export function buildCodeMessage(input: CodeMessageInput): MailMessage {
-  const { subject, paragraphs } = getContent(input);
+  const { subject, paragraphs } = buildMessageContent(input);
   const text = [...paragraphs, 'If you did not ask for this e-mail, you can ignore it.'].join('\n\n');
   return { to: input.email, subject, text };
 }

@@ -49,8 +49,8 @@ export function createCodeService(
 
     async confirmCode(purpose, { email, code, password }, clientIp) {
       await rateLimiter.countRequest('codeAttemptsPerIp', clientIp);
-      const now = clock.getEpochMs();
-      const verifiedCode = await verifyCode(database, { email, purpose, code }, now);
+      const nowEpochMs = clock.getEpochMs();
+      const verifiedCode = await verifyCode(database, { email, purpose, code }, nowEpochMs);
       if (verifiedCode === null) throw createInvalidCodeError();
       const credentials = { email, passwordHash: await hashSecret(password) };
 
@@ -58,11 +58,11 @@ export function createCodeService(
         if (!(await consumeCode(transaction, verifiedCode))) throw createInvalidCodeError();
         const user =
           purpose === 'signUp'
-            ? await insertUser(transaction, credentials, now)
+            ? await insertUser(transaction, credentials, nowEpochMs)
             : await updatePassword(transaction, credentials);
         if (user === undefined) throw createInvalidCodeError();
         await deleteUserSessions(transaction, user.id);
-        return createSession(transaction, user, now);
+        return createSession(transaction, user, nowEpochMs);
       });
     },
   };

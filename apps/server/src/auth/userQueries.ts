@@ -11,11 +11,11 @@ interface StoredCredentials {
 export function insertUser(
   database: Database,
   credentials: StoredCredentials,
-  now: number,
+  nowEpochMs: number,
 ): Promise<User | undefined> {
   return database
     .insertInto('users')
-    .values({ ...credentials, createdAt: now })
+    .values({ ...credentials, createdAt: nowEpochMs })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(['id', 'email'])
     .executeTakeFirst();

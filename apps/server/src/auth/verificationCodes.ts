@@ -21,12 +21,12 @@ interface VerifiedCode extends CodeKey {
 }
 
 /** Returns a new code, which replaces the previous one. */
-export async function issueCode(database: Database, key: CodeKey, now: number): Promise<string> {
+export async function issueCode(database: Database, key: CodeKey, nowEpochMs: number): Promise<string> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const row = {
     codeHash: await hashSecret(code),
     attemptCount: 0,
-    expiresAt: now + CODE_LIFETIME_MINUTES * MINUTE_MS,
+    expiresAt: nowEpochMs + CODE_LIFETIME_MINUTES * MINUTE_MS,
   };
   await database
     .insertInto('verificationCodes')
@@ -40,14 +40,14 @@ export async function issueCode(database: Database, key: CodeKey, now: number): 
 export async function verifyCode(
   database: Database,
   { email, purpose, code }: CodeKey & { code: string },
-  now: number,
+  nowEpochMs: number,
 ): Promise<VerifiedCode | null> {
   const row = await database
     .updateTable('verificationCodes')
     .set({ attemptCount: sql`attempt_count + 1` })
     .where('email', '=', email)
     .where('purpose', '=', purpose)
-    .where('expiresAt', '>', now)
+    .where('expiresAt', '>', nowEpochMs)
     .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
     .returning(['email', 'purpose', 'codeHash'])
     .executeTakeFirst();

@@ -10,8 +10,9 @@ import { buildChunks, buildTestDrive } from '../../test/testData';
 const server = setUpTestServer();
 
 async function uploadDrives(owner: TestAccount, drives: Partial<Drive>[]): Promise<void> {
-  for (const drive of drives)
+  for (const drive of drives) {
     await owner.uploadDrive(await buildTestDrive({ chunks: buildChunks(5), ...drive }));
+  }
 }
 
 async function listDriveNames(account: TestAccount, query: Partial<DriveListQuery>) {

@@ -34,9 +34,9 @@ export function findActiveGrant(
 export function insertGrant(
   database: Database,
   { vehicleId, email, includeRoute }: GrantRequest & { vehicleId: string },
-  now: number,
+  nowEpochMs: number,
 ): Promise<Grant | undefined> {
-  const invitation = { status: 'invited', granteeId: null, includeRoute, createdAt: now } as const;
+  const invitation = { status: 'invited', granteeId: null, includeRoute, createdAt: nowEpochMs } as const;
   return database
     .insertInto('accessGrants')
     .values({ ...invitation, vehicleId, granteeEmail: email })

@@ -39,11 +39,11 @@ export function createRateLimiter({
   return {
     async countRequest(name, subject) {
       const { maxCount, windowMs, label } = RATE_LIMITS[name];
-      const now = clock.getEpochMs();
-      const isWindowOpen = sql`rate_limits.expires_at > ${now}`;
+      const nowEpochMs = clock.getEpochMs();
+      const isWindowOpen = sql`rate_limits.expires_at > ${nowEpochMs}`;
       const { requestCount, expiresAt } = await database
         .insertInto('rateLimits')
-        .values({ name, subjectHash: hashToken(subject), requestCount: 1, expiresAt: now + windowMs })
+        .values({ name, subjectHash: hashToken(subject), requestCount: 1, expiresAt: nowEpochMs + windowMs })
         .onConflict((conflict) =>
           conflict.columns(['name', 'subjectHash']).doUpdateSet({
             requestCount: sql`CASE WHEN ${isWindowOpen} THEN rate_limits.request_count + 1 ELSE 1 END`,
@@ -54,7 +54,7 @@ export function createRateLimiter({
         .executeTakeFirstOrThrow();
       if (requestCount <= maxCount) return;
 
-      const retryAfterMs = expiresAt - now;
+      const retryAfterMs = expiresAt - nowEpochMs;
       const message = `Too many ${label}. Try again ${formatDelay(retryAfterMs)}.`;
       throw new ApiError({ status: 429, message, retryAfterMs });
     },

@@ -11,31 +11,35 @@ export const LINK_UNAVAILABLE_TEXT = 'Link no longer available';
 
 const SHARE_LINK_COLUMNS = ['id', 'driveId', 'includeRoute', 'createdAt', 'expiresAt'] as const;
 
-function isLinkActive(now: number): RawBuilder<boolean> {
-  return sql`(NOT revoked AND (expires_at IS NULL OR expires_at > ${now}))`;
+function isLinkActive(nowEpochMs: number): RawBuilder<boolean> {
+  return sql`(NOT revoked AND (expires_at IS NULL OR expires_at > ${nowEpochMs}))`;
 }
 
 /** Returns null alike for an unknown, an expired and a revoked token. */
 export async function findLinkAccess(
   database: Database,
   token: string,
-  now: number,
+  nowEpochMs: number,
 ): Promise<DriveAccess | null> {
   const link = await database
     .selectFrom('shareLinks')
     .select(['driveId', 'includeRoute'])
     .where('tokenHash', '=', hashToken(token))
-    .where(isLinkActive(now))
+    .where(isLinkActive(nowEpochMs))
     .executeTakeFirst();
   return link === undefined ? null : { ...link, role: 'linkHolder' };
 }
 
-export function listActiveShareLinks(database: Database, driveId: string, now: number): Promise<ShareLink[]> {
+export function listActiveShareLinks(
+  database: Database,
+  driveId: string,
+  nowEpochMs: number,
+): Promise<ShareLink[]> {
   return database
     .selectFrom('shareLinks')
     .select(SHARE_LINK_COLUMNS)
     .where('driveId', '=', driveId)
-    .where(isLinkActive(now))
+    .where(isLinkActive(nowEpochMs))
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
@@ -44,13 +48,13 @@ export function listActiveShareLinks(database: Database, driveId: string, now: n
 export async function insertShareLink(
   database: Database,
   { driveId, expiresInDays, includeRoute }: ShareLinkRequest & { driveId: string },
-  now: number,
+  nowEpochMs: number,
 ): Promise<{ shareLink: ShareLink; token: string }> {
   const token = generateToken();
-  const expiresAt = expiresInDays === null ? null : now + expiresInDays * DAY_MS;
+  const expiresAt = expiresInDays === null ? null : nowEpochMs + expiresInDays * DAY_MS;
   const shareLink = await database
     .insertInto('shareLinks')
-    .values({ driveId, tokenHash: hashToken(token), includeRoute, createdAt: now, expiresAt })
+    .values({ driveId, tokenHash: hashToken(token), includeRoute, createdAt: nowEpochMs, expiresAt })
     .returning(SHARE_LINK_COLUMNS)
     .executeTakeFirstOrThrow();
   return { shareLink, token };

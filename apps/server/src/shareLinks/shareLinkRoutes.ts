@@ -8,12 +8,8 @@ import { insertShareLink, listActiveShareLinks, revokeShareLink } from './shareL
 
 export function addShareLinkRoutes(router: Router, { database, clock, config }: Dependencies): void {
   router.addUserRoute(sharingEndpoints.listShareLinks, async ({ user, params }) => {
-    const { isUploadComplete } = await getUploadState(database, user.id, params.driveId);
-    return {
-      shareLinks: isUploadComplete
-        ? await listActiveShareLinks(database, params.driveId, clock.getEpochMs())
-        : [],
-    };
+    await getUploadState(database, user.id, params.driveId);
+    return { shareLinks: await listActiveShareLinks(database, params.driveId, clock.getEpochMs()) };
   });
 
   router.addUserRoute(sharingEndpoints.createShareLink, async ({ user, params, body }) => {

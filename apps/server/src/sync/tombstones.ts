@@ -1,4 +1,4 @@
-/** A delete is final whatever the timestamps: it removes the row and keeps its id, which no upsert can reuse. */
+/** A tombstone holds the id of a deleted row. No upsert can reuse that id, however new its `updatedAt`. */
 import type { Database } from '../database/database';
 import type { Tables } from '../database/tables';
 import { createNotFoundError } from '../http/httpErrors';
