@@ -2,14 +2,17 @@ import * as v from 'valibot';
 
 import { sampleChunkSchema } from '../src/drives/sampleChunk';
 import { summarizeDrive } from '../src/drives/summarizeDrive';
-import { generateDrive } from './generateDrive';
+import { yieldImmediately } from '../test/sampleColumns';
+import { generateDrive, type GenerateDriveOptions } from './generateDrive';
 
-const generateShortDrive = (options = {}) => generateDrive({ seed: 1, durationMs: 150_000, ...options });
+function generateShortDrive(options?: Partial<GenerateDriveOptions>) {
+  return generateDrive({ seed: 1, durationMs: 150_000, ...options });
+}
 
-async function getHighlightKinds(options) {
+async function getHighlightKinds(options: Partial<GenerateDriveOptions>) {
   const { overview } = await summarizeDrive({
     ...generateShortDrive(options),
-    yieldToEventLoop: async () => undefined,
+    yieldToEventLoop: yieldImmediately,
   });
   return [...new Set(overview.highlights.map(({ kind }) => kind))];
 }
@@ -29,17 +32,17 @@ it('gives other samples for another seed', () => {
 });
 
 it('omits the route on request', () => {
-  expect(generateShortDrive({ hasRoute: false }).chunks[0].columns).not.toHaveProperty('lat');
+  expect(generateShortDrive({ hasRoute: false }).chunks[0]?.columns).not.toHaveProperty('lat');
 });
 
 it('warms up after a cold start', () => {
   const { chunks } = generateShortDrive({ isColdStart: true });
 
-  expect(chunks[0].columns.coolantTemp[0]).toBe(16);
-  expect(chunks[2].columns.coolantTemp[0]).toBeGreaterThan(60);
+  expect(chunks[0]?.columns.coolantTemp?.[0]).toBe(16);
+  expect(chunks[2]?.columns.coolantTemp?.[0]).toBeGreaterThan(60);
 });
 
-it.each([
+it.each<[Partial<GenerateDriveOptions>, string[]]>([
   [{ seed: 0 }, ['fullThrottlePull']],
   [{ seed: 2 }, ['fullThrottlePull']],
   [{ durationMs: 1_200_000 }, ['fullThrottlePull']],

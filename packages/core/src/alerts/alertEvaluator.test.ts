@@ -1,15 +1,20 @@
+import type { ChannelValues } from '../telemetry/channels';
 import { createAlertEvaluator } from './alertEvaluator';
-import { changeRuleSettings, DEFAULT_ALERT_SETTINGS } from './alertSettings';
+import type { AlertChannelKey } from './alertEvent';
+import { changeRuleSettings, DEFAULT_ALERT_SETTINGS, type RuleSettings } from './alertSettings';
 
-function createRuleFixture(channelKey, ruleSettings = { isEnabled: true }) {
+function createRuleFixture(
+  channelKey: AlertChannelKey,
+  ruleSettings: Partial<RuleSettings> = { isEnabled: true },
+) {
   let settings = changeRuleSettings(DEFAULT_ALERT_SETTINGS, channelKey, ruleSettings);
-  let currentValues = {};
+  let currentValues: Partial<ChannelValues> = {};
   let timeMs = 0;
-  const transitions = [];
+  const transitions: string[] = [];
   const evaluator = createAlertEvaluator(channelKey, (key) => currentValues[key] ?? null);
 
   /** Evaluates every 10 ms, the first and the last millisecond of `durationMs` included. */
-  function sendValues(values, durationMs) {
+  function sendValues(values: Partial<ChannelValues>, durationMs: number) {
     currentValues = values;
     for (const endTimeMs = timeMs + durationMs; timeMs <= endTimeMs; timeMs += 10) {
       const transition = evaluator.evaluateRule(settings, timeMs);
@@ -20,7 +25,7 @@ function createRuleFixture(channelKey, ruleSettings = { isEnabled: true }) {
   return {
     transitions,
     sendValues,
-    skipTime: (durationMs) => (timeMs += durationMs),
+    skipTime: (durationMs: number) => (timeMs += durationMs),
     disableRule: () => (settings = changeRuleSettings(settings, channelKey, { isEnabled: false })),
   };
 }
@@ -80,47 +85,50 @@ describe.each([
     boundary: 1.4,
     recovered: 1.39,
   },
-])('the $channelKey rule', ({ channelKey, otherValues, safe, unsafe, durationMs, boundary, recovered }) => {
-  function getTransitions(...steps) {
-    const { sendValues, transitions } = createRuleFixture(channelKey);
-    steps.forEach(([value, stepDurationMs]) =>
-      sendValues({ ...otherValues, [channelKey]: value }, stepDurationMs),
-    );
-    return transitions;
-  }
+] as const)(
+  'the $channelKey rule',
+  ({ channelKey, otherValues, safe, unsafe, durationMs, boundary, recovered }) => {
+    function getTransitions(...steps: [value: number | null, durationMs: number][]) {
+      const { sendValues, transitions } = createRuleFixture(channelKey);
+      steps.forEach(([value, stepDurationMs]) =>
+        sendValues({ ...otherValues, [channelKey]: value }, stepDurationMs),
+      );
+      return transitions;
+    }
 
-  it('fires when its condition has held for its duration', () => {
-    expect(getTransitions([unsafe, durationMs])).toEqual(['fired']);
-  });
+    it('fires when its condition has held for its duration', () => {
+      expect(getTransitions([unsafe, durationMs])).toEqual(['fired']);
+    });
 
-  it('does not fire before its duration', () => {
-    expect(getTransitions([unsafe, durationMs - 10])).toEqual([]);
-  });
+    it('does not fire before its duration', () => {
+      expect(getTransitions([unsafe, durationMs - 10])).toEqual([]);
+    });
 
-  it('does not fire on the safe side of its threshold', () => {
-    expect(getTransitions([safe, 10_000])).toEqual([]);
-  });
+    it('does not fire on the safe side of its threshold', () => {
+      expect(getTransitions([safe, 10_000])).toEqual([]);
+    });
 
-  it('does not re-arm at exactly the hysteresis boundary', () => {
-    expect(getTransitions([unsafe, 4_000], [boundary, 10_000], [unsafe, 4_000])).toEqual(['fired']);
-  });
+    it('stays fired on the hysteresis boundary', () => {
+      expect(getTransitions([unsafe, 4_000], [boundary, 10_000], [unsafe, 4_000])).toEqual(['fired']);
+    });
 
-  it('fires again after recovering past the hysteresis', () => {
-    expect(getTransitions([unsafe, 4_000], [recovered, 0], [unsafe, 4_000])).toEqual([
-      'fired',
-      'rearmed',
-      'fired',
-    ]);
-  });
+    it('fires again after recovering past the hysteresis', () => {
+      expect(getTransitions([unsafe, 4_000], [recovered, 0], [unsafe, 4_000])).toEqual([
+        'fired',
+        'rearmed',
+        'fired',
+      ]);
+    });
 
-  it('restarts its duration after a null value', () => {
-    expect(getTransitions([unsafe, durationMs - 10], [null, 0], [unsafe, durationMs - 10])).toEqual([]);
-  });
+    it('restarts its duration after a null value', () => {
+      expect(getTransitions([unsafe, durationMs - 10], [null, 0], [unsafe, durationMs - 10])).toEqual([]);
+    });
 
-  it('does not re-arm on a null value', () => {
-    expect(getTransitions([unsafe, 4_000], [null, 10_000], [unsafe, 4_000])).toEqual(['fired']);
-  });
-});
+    it('does not re-arm on a null value', () => {
+      expect(getTransitions([unsafe, 4_000], [null, 10_000], [unsafe, 4_000])).toEqual(['fired']);
+    });
+  },
+);
 
 it.each([
   ['cranking', 'battery', { battery: 8.3, rpm: 250 }],
@@ -128,7 +136,7 @@ it.each([
   ['key-off', 'oilPress', { oilPress: 0, rpm: 0 }],
   ['fuel cut', 'lambda', { lambda: 1.99, boost: 0.8, tps: 0 }],
   ['an unknown RPM', 'oilPress', { oilPress: 0 }],
-])('does not fire during %s', (_situation, channelKey, values) => {
+] as const)('does not fire during %s', (_situation, channelKey, values) => {
   const { sendValues, transitions } = createRuleFixture(channelKey);
 
   sendValues(values, 10_000);
@@ -136,7 +144,7 @@ it.each([
   expect(transitions).toEqual([]);
 });
 
-it.each(['lambda', 'boost'])('leaves the %s rule off by default', (channelKey) => {
+it.each(['lambda', 'boost'] as const)('leaves the %s rule off by default', (channelKey) => {
   const { sendValues, transitions } = createRuleFixture(channelKey, {});
 
   sendValues({ lambda: 1.1, boost: 2, tps: 100 }, 10_000);

@@ -75,11 +75,11 @@ export function createAlertEvaluator(
     if (value === null || hasValueExpiredBetweenCalls) conditionStartTimeMs = null;
     if (value === null) return null;
 
-    if (isArmed)
-      return shouldFire(value, threshold, timeMs)
-        ? applyTransition({ kind: 'fired', value, threshold })
-        : null;
-    return shouldRearm(value, settings, timeMs) ? applyTransition({ kind: 'rearmed' }) : null;
+    if (isArmed && shouldFire(value, threshold, timeMs)) {
+      return applyTransition({ kind: 'fired', value, threshold });
+    }
+    if (!isArmed && shouldRearm(value, settings, timeMs)) return applyTransition({ kind: 'rearmed' });
+    return null;
   }
 
   return { evaluateRule };

@@ -1,6 +1,6 @@
+import { buildAlertEvent } from '../../test/buildAlertEvent';
 import { buildMinMaxOverview } from '../../test/chartFixtures';
 import { toDriveSamples } from '../../test/sampleColumns';
-import type { AlertEvent } from '../alerts/alertEvent';
 import type { Highlight } from '../drives/highlights/highlight';
 import { addHighlightLane, getDefaultLaneKeys, getRecordedChannels, toggleLaneKey } from './chartChannels';
 
@@ -23,14 +23,7 @@ describe('getDefaultLaneKeys', () => {
   });
 
   it('includes a channel that raised an alert', () => {
-    const alertEvent: AlertEvent = {
-      id: '1',
-      channel: 'battery',
-      value: 11,
-      threshold: 11.5,
-      at: 0,
-      elapsedMs: 0,
-    };
+    const alertEvent = buildAlertEvent({ channel: 'battery' });
 
     expect(getDefaultLaneKeys(OVERVIEW, [alertEvent], 2)).toEqual(['rpm', 'battery']);
   });

@@ -1,20 +1,13 @@
+import { buildAlertEvent } from '../../test/buildAlertEvent';
 import { createLaneChartInput, createLoadedState } from '../../test/chartFixtures';
 import { toDriveSamples, type Columns } from '../../test/sampleColumns';
-import type { AlertEvent } from '../alerts/alertEvent';
 import { createDriveSamples } from '../drives/driveSamples';
 import { IMPERIAL_UNITS, METRIC_UNITS } from '../telemetry/units';
 import { buildLaneChart, getSamplesToDraw, type LaneChartInput } from './laneChart';
 import { createSampleLoadState } from './sampleLoadState';
 import { getFullViewport } from './viewport';
 
-const OIL_ALERT: AlertEvent = {
-  id: '1',
-  channel: 'oilTemp',
-  value: 123,
-  threshold: 120,
-  at: 0,
-  elapsedMs: 200,
-};
+const OIL_ALERT = buildAlertEvent({ channel: 'oilTemp', value: 123, threshold: 120, elapsedMs: 200 });
 
 function buildLanes(columns: Columns, overrides?: Partial<LaneChartInput>) {
   return buildLaneChart(createLaneChartInput(toDriveSamples(columns), overrides)).lanes;

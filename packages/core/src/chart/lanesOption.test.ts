@@ -5,6 +5,7 @@ import * as echarts from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 import * as fc from 'fast-check';
 
+import { buildAlertEvent } from '../../test/buildAlertEvent';
 import { createLaneChartInput, createLoadedState } from '../../test/chartFixtures';
 import { createColumn, toDriveSamples } from '../../test/sampleColumns';
 import type { AlertEvent } from '../alerts/alertEvent';
@@ -26,7 +27,7 @@ const ZOOM_SCALES = Array.from({ length: 14 }, (_value, level) => 2 ** level);
 const POSITION_TOLERANCE = 3;
 const PROPERTY_PARAMETERS = { seed: 20_270_108, numRuns: 20 };
 const OIL_PRESSURES = createColumn(MAX_SAMPLE_COUNT, (index) => 4.5 + Math.sin(index / 40));
-const OIL_ALERT: AlertEvent = { id: '1', channel: 'oilPress', value: 1, threshold: 3, at: 0, elapsedMs: 100 };
+const OIL_ALERT = buildAlertEvent({ channel: 'oilPress', value: 1, threshold: 3, elapsedMs: 100 });
 
 const sampleIndexArbitrary = fc.integer({ min: 0, max: MAX_SAMPLE_COUNT - 1 });
 const widthArbitrary = fc.integer({ min: 280, max: 1_400 });

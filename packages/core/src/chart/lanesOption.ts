@@ -35,7 +35,7 @@ const ALERT_MARKER_RADIUS = 3.5;
 const MIN_GAP_WIDTH = 2;
 const GAP_OPACITY = 0.14;
 const NARROW_GAP_OPACITY = 0.45;
-/** The overview strip has this part of the buckets of a lane of the same width. */
+/** The overview strip has this fraction of the buckets of a lane of the same width. */
 const STRIP_RESOLUTION = 0.4;
 
 function getX({ viewport, width }: LaneChart, elapsedMs: number): number {
@@ -46,13 +46,16 @@ function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
   const pixelPoints: PixelPoint[] = [];
   let segmentStartX: number | null = null;
   lane.points.forEach((point, index) => {
+    const value = point[1];
+    const previousValue = lane.points[index - 1]?.[1];
+    const nextValue = lane.points[index + 1]?.[1];
     // A point inside a horizontal run adds nothing, and a temperature consists mostly of such runs.
-    if (point[1] === lane.points[index - 1]?.[1] && point[1] === lane.points[index + 1]?.[1]) return;
+    if (value === previousValue && value === nextValue) return;
     const x = getX(chart, point[0]);
-    const y = point[1] === null ? null : getLaneY(lane, point[1]);
+    const y = value === null ? null : getLaneY(lane, value);
     pixelPoints.push([x, y]);
     segmentStartX = y === null ? null : (segmentStartX ?? x);
-    const isSegmentEnd = (lane.points[index + 1]?.[1] ?? null) === null;
+    const isSegmentEnd = nextValue === null || nextValue === undefined;
     if (segmentStartX !== null && isSegmentEnd && x - segmentStartX < MIN_SEGMENT_WIDTH) {
       pixelPoints.push([segmentStartX + MIN_SEGMENT_WIDTH, y]);
     }

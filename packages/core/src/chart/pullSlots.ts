@@ -1,5 +1,6 @@
 import type { Drive } from '../drives/drive';
 import type { PullHighlight } from '../drives/highlights/highlight';
+import { getRpmGain } from '../drives/highlights/rpmRise';
 import { MAX_COMPARED_PULL_COUNT } from './pullComparison';
 
 const INITIAL_PULL_COUNT = 2;
@@ -14,9 +15,8 @@ export type PullSlots = readonly (DrivePull | null)[];
 
 /** Fills the first slots with the pulls that cover the most RPM, in time order. */
 export function createInitialSlots(drivePulls: readonly DrivePull[]): PullSlots {
-  const getRpmGain = ({ pull }: DrivePull): number => pull.endRpm - pull.startRpm;
   const initialPulls = [...drivePulls]
-    .sort((left, right) => getRpmGain(right) - getRpmGain(left))
+    .sort((left, right) => getRpmGain(right.pull) - getRpmGain(left.pull))
     .slice(0, INITIAL_PULL_COUNT)
     .sort((left, right) => left.pull.startMs - right.pull.startMs);
   return Array.from(

@@ -1,12 +1,10 @@
 import { findNearestRouteSample } from './routeHitTest';
 
-const route = [
-  [
-    { sampleIndex: 0, lat: 0, lon: 0, speed: 50 },
-    { sampleIndex: 100, lat: 0, lon: 0.01, speed: 50 },
-  ],
-  [{ sampleIndex: 500, lat: 0, lon: 0.05, speed: 50 }],
+const firstLap = [
+  { sampleIndex: 0, lat: 0, lon: 0, speed: 50 },
+  { sampleIndex: 100, lat: 0, lon: 0.01, speed: 50 },
 ];
+const route = [firstLap, [{ sampleIndex: 500, lat: 0, lon: 0.05, speed: 50 }]];
 
 describe('findNearestRouteSample', () => {
   it.each([
@@ -19,13 +17,13 @@ describe('findNearestRouteSample', () => {
   });
 
   it('stays in the lap of the cursor when another lap is 5 m nearer', () => {
-    const secondLap = route[0].map((point) => ({
+    const secondLap = firstLap.map((point) => ({
       ...point,
       sampleIndex: point.sampleIndex + 900,
       lat: -0.000045,
     }));
 
-    expect(findNearestRouteSample([route[0], secondLap], { lat: 0.001, lon: 0.005 }, 1000)?.sampleIndex).toBe(
+    expect(findNearestRouteSample([firstLap, secondLap], { lat: 0.001, lon: 0.005 }, 1000)?.sampleIndex).toBe(
       950,
     );
   });

@@ -1,4 +1,6 @@
 /** Reads a drive's chunks in small steps, those on screen first, so that an open chart stays responsive. */
+import { createStore } from 'zustand/vanilla';
+
 import { addChunk } from '../drives/driveSamples';
 import type { ChunkReader } from '../drives/sampleChunk';
 import { getChunkSampleCount } from '../drives/sampleTiming';
@@ -27,24 +29,19 @@ export interface SampleLoader {
 
 export function createSampleLoader(dependencies: SampleLoaderDependencies): SampleLoader {
   const { sampleCount, readChunks, chunksPerRead, yieldToEventLoop } = dependencies;
-  const listeners = new Set<() => void>();
-  let state = createSampleLoadState(sampleCount);
+  const { getState, setState, subscribe } = createStore(() => createSampleLoadState(sampleCount));
   let priorityRanges: readonly TimeRange[] = [];
   let isStopped = false;
   let activeRun: Promise<void> | null = null;
 
-  function updateState(changes: Partial<SampleLoadState>): void {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
-  }
-
   function findNextChunkIndex(): number | null {
     const ranges = [...priorityRanges, getFullViewport(sampleCount)];
-    return ranges.map((range) => findPendingChunkIndex(state, range)).find((index) => index !== null) ?? null;
+    const chunkIndexes = ranges.map((range) => findPendingChunkIndex(getState(), range));
+    return chunkIndexes.find((chunkIndex) => chunkIndex !== null) ?? null;
   }
 
   async function loadChunksFrom(firstChunkIndex: number): Promise<void> {
-    const chunkStatuses = [...state.chunkStatuses];
+    const chunkStatuses = [...getState().chunkStatuses];
     let chunkCount = 1;
     while (chunkCount < chunksPerRead && chunkStatuses[firstChunkIndex + chunkCount] === 'pending') {
       chunkCount += 1;
@@ -55,40 +52,39 @@ export function createSampleLoader(dependencies: SampleLoaderDependencies): Samp
       const chunk = chunks[offset];
       // A chunk of another length would overwrite samples of the next one.
       const isIntact = chunk?.sampleCount === getChunkSampleCount(chunkIndex, sampleCount);
-      if (isIntact) addChunk(state.samples, chunkIndex, chunk);
+      if (isIntact) addChunk(getState().samples, chunkIndex, chunk);
       chunkStatuses[chunkIndex] = isIntact ? 'loaded' : 'damaged';
     }
-    updateState({ chunkStatuses });
+    setState({ chunkStatuses });
   }
 
   async function loadPendingChunks(): Promise<void> {
-    for (let index = findNextChunkIndex(); index !== null && !isStopped; index = findNextChunkIndex()) {
-      await loadChunksFrom(index);
+    while (!isStopped) {
+      const chunkIndex = findNextChunkIndex();
+      if (chunkIndex === null) return;
+      await loadChunksFrom(chunkIndex);
       await yieldToEventLoop();
     }
   }
 
+  function storeError(cause: unknown): void {
+    setState({ error: cause instanceof Error ? cause : new Error('readChunks failed', { cause }) });
+  }
+
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     prioritizeRanges(ranges) {
       priorityRanges = ranges;
     },
     start() {
       isStopped = false;
-      if (state.error !== null) updateState({ error: null });
-      activeRun ??= loadPendingChunks().then(
-        () => {
+      if (getState().error !== null) setState({ error: null });
+      activeRun ??= loadPendingChunks()
+        .catch(storeError)
+        .finally(() => {
           activeRun = null;
-        },
-        (cause: unknown) => {
-          activeRun = null;
-          updateState({ error: cause instanceof Error ? cause : new Error('readChunks failed', { cause }) });
-        },
-      );
+        });
       return activeRun;
     },
     stop() {

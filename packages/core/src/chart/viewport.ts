@@ -48,7 +48,7 @@ export function getSampleIndexAtFraction(viewport: TimeRange, fraction: number, 
 }
 
 /** Returns the viewport of `spanMs` that has `anchorMs` at `anchorFraction`, as far as the drive allows. */
-export function placeViewport(
+export function anchorViewport(
   { anchorMs, anchorFraction, spanMs }: { anchorMs: number; anchorFraction: number; spanMs: number },
   sampleCount: number,
 ): TimeRange {
@@ -63,7 +63,10 @@ export function placeViewport(
 /** Turns any finite `range` into a valid viewport. */
 export function clampViewport(range: TimeRange, sampleCount: number): TimeRange {
   'worklet';
-  return placeViewport({ anchorMs: range.startMs, anchorFraction: 0, spanMs: getSpanMs(range) }, sampleCount);
+  return anchorViewport(
+    { anchorMs: range.startMs, anchorFraction: 0, spanMs: getSpanMs(range) },
+    sampleCount,
+  );
 }
 
 /** Zooms in by `scale` (out when it is below 1). The time at `anchorFraction` keeps its position. */
@@ -74,7 +77,7 @@ export function zoomViewport(
 ): TimeRange {
   'worklet';
   const anchorMs = getTimeAtFraction(viewport, anchorFraction);
-  return placeViewport({ anchorMs, anchorFraction, spanMs: getSpanMs(viewport) / scale }, sampleCount);
+  return anchorViewport({ anchorMs, anchorFraction, spanMs: getSpanMs(viewport) / scale }, sampleCount);
 }
 
 export function panViewport(viewport: TimeRange, offsetMs: number, sampleCount: number): TimeRange {
@@ -87,7 +90,10 @@ export function panViewport(viewport: TimeRange, offsetMs: number, sampleCount: 
 
 export function centerViewport(viewport: TimeRange, centerMs: number, sampleCount: number): TimeRange {
   'worklet';
-  return placeViewport({ anchorMs: centerMs, anchorFraction: 0.5, spanMs: getSpanMs(viewport) }, sampleCount);
+  return anchorViewport(
+    { anchorMs: centerMs, anchorFraction: 0.5, spanMs: getSpanMs(viewport) },
+    sampleCount,
+  );
 }
 
 export function containsTime({ startMs, endMs }: TimeRange, elapsedMs: number): boolean {
@@ -98,5 +104,8 @@ export function containsTime({ startMs, endMs }: TimeRange, elapsedMs: number): 
 /** Returns the viewport that shows `range`, such as a highlight, with the time before and after it. */
 export function getViewportAround(range: TimeRange, sampleCount: number): TimeRange {
   const spanMs = Math.max(getSpanMs(range) / FOCUS_SPAN_FRACTION, MIN_FOCUS_SPAN_MS);
-  return placeViewport({ anchorMs: getTimeAtFraction(range, 0.5), anchorFraction: 0.5, spanMs }, sampleCount);
+  return anchorViewport(
+    { anchorMs: getTimeAtFraction(range, 0.5), anchorFraction: 0.5, spanMs },
+    sampleCount,
+  );
 }

@@ -1,6 +1,7 @@
+import type { TelemetryValues } from '../telemetry/channels';
 import { appendSample, attachPosition, truncateChunk } from './chunkBuilder';
 
-function buildChunk(...samples) {
+function buildChunk(...samples: Partial<TelemetryValues>[]) {
   const chunk = { sampleCount: 0, columns: {} };
   for (const values of samples) appendSample(chunk, values);
   return chunk;

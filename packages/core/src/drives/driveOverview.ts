@@ -13,7 +13,7 @@ export const driveOverviewSchema = v.object({
   highlights: v.pipe(v.array(highlightSchema), v.maxLength(HIGHLIGHT_KINDS.length * MAX_HIGHLIGHTS_PER_KIND)),
   /** The highlights beyond `MAX_HIGHLIGHTS_PER_KIND`. */
   omittedHighlightCount: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
-  /** The checks that could not run for lack of a sensor. */
+  /** The result of `findSkippedChecks`. */
   skippedChecks: skippedChecksSchema,
 });
 

@@ -22,8 +22,8 @@ export function omitRepeatedLaps(route: Route): Route {
       if (visitedCellKeys.size === previousCellCount) continue;
 
       const lastSegment = segments.at(-1);
-      if (lastSegment !== undefined && lastSegment.at(-1) === section[0])
-        lastSegment.push(...section.slice(1));
+      const isContinuation = lastSegment !== undefined && lastSegment.at(-1) === section[0];
+      if (isContinuation) lastSegment.push(...section.slice(1));
       else segments.push(section);
     }
   }

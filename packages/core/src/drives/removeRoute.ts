@@ -1,4 +1,4 @@
-/** A route shows where the car is parked. These functions return copies for a reader without `includeRoute`. */
+/** Copies without coordinates, for a reader without `includeRoute`. A route can reveal the owner's address. */
 import type { DriveOverview } from './driveOverview';
 import type { DriveSummary } from './driveSummary';
 import { ROUTE_COLUMN_KEYS, type SampleChunk } from './sampleChunk';

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { generateDrive } from '../../dev/generateDrive';
+import { buildAlertEvent } from '../../test/buildAlertEvent';
 import {
   type Columns,
   countSamples,
@@ -18,14 +19,7 @@ import { driveSummarySchema } from './driveSummary';
 import { COLUMN_KEYS } from './sampleChunk';
 import { summarizeDrive } from './summarizeDrive';
 
-const OIL_ALERT: AlertEvent = {
-  id: '3f0e1a52-7c1d-4a43-9d55-0a8a8d1f6b10',
-  channel: 'oilTemp',
-  value: 121,
-  threshold: 120,
-  at: 0,
-  elapsedMs: 2000,
-};
+const OIL_ALERT = buildAlertEvent();
 
 function summarizeColumns(
   columns: Columns,
@@ -89,7 +83,7 @@ describe('summary', () => {
     ]);
   });
 
-  it('draws the same route thumbnail for 2 laps and for 40', async () => {
+  it('draws the route thumbnail with as many points for 40 laps as for 2', async () => {
     const shortDrive = await summarizeColumns(createLaps(1800));
     const longDrive = await summarizeColumns(createLaps(36_000));
 

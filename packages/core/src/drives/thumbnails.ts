@@ -27,7 +27,7 @@ function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-/** Projects `route` up to where it first closes a lap. Further laps would turn a few points into a scribble. */
+/** Projects `route` up to where it first closes a lap. A thumbnail has too few points for several laps. */
 function projectFirstLap(route: Route, projection: RouteProjection): Point[] {
   const path: (Point & { pathLength: number })[] = [];
   for (const fix of route.flat()) {
@@ -51,11 +51,9 @@ export function createRouteThumbnail(fullRoute: Route, simplifiedRoute: Route): 
   if (simplifiedRoute.length === 0) return [];
   const viewport = { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, padding: 0 };
   let points = projectFirstLap(fullRoute, createRouteProjection(simplifiedRoute, viewport));
-  for (
-    let tolerance = TOLERANCE_STEP;
-    points.length > MAX_THUMBNAIL_POINT_COUNT;
-    tolerance += TOLERANCE_STEP
-  ) {
+  let tolerance = 0;
+  while (points.length > MAX_THUMBNAIL_POINT_COUNT) {
+    tolerance += TOLERANCE_STEP;
     points = simplify(points, tolerance, true);
   }
   return toThumbnail(points);

@@ -1,6 +1,7 @@
 import { createLatestValues } from './latestValues';
+import type { Readings } from './readings';
 
-function createValuesWith(readings) {
+function createValuesWith(readings: Readings) {
   const latestValues = createLatestValues();
   latestValues.applyReadings(readings, 0);
   return latestValues;
@@ -35,7 +36,7 @@ it.each([
   [0b00100, 'boost'],
   [0b01000, 'lambda'],
   [0b10000, 'egt'],
-])('with faultFlags %d reads %s as null', (faultFlags, channelKey) => {
+] as const)('with faultFlags %d reads %s as null', (faultFlags, channelKey) => {
   const latestValues = createValuesWith({
     coolantTemp: 90,
     iat: 30,

@@ -8,7 +8,7 @@ const RPM_3450 = '01a30d7a2b';
 const OIL_TEMP_121 = '16a3007932';
 const STATUS_FRAME = '0855000000000158';
 
-function decodeNotifications(notifications, scales = DEFAULT_FIRMWARE_SCALES) {
+function decodeNotifications(notifications: Uint8Array[], scales = DEFAULT_FIRMWARE_SCALES) {
   const decoder = createSerialDecoder();
   const total = { readings: {}, frameCount: 0, errorCount: 0 };
   for (const bytes of notifications) {
@@ -20,7 +20,7 @@ function decodeNotifications(notifications, scales = DEFAULT_FIRMWARE_SCALES) {
   return total;
 }
 
-function decodeHex(hex) {
+function decodeHex(hex: string) {
   return decodeNotifications([Buffer.from(hex, 'hex')]);
 }
 

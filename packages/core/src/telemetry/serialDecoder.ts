@@ -1,5 +1,5 @@
 /**
- * Decodes the ECU's serial stream. A frame is `channel id, 0xA3, value high, value low, checksum`.
+ * Decodes the ECU's serial stream. Its frames hold a channel id, `FRAME_MARKER`, a big-endian value and a checksum.
  * The result does not depend on how the stream is split into notifications, and at most 7 bytes are buffered.
  */
 import { addReading, type DecodeResult, type FrameDecoder } from './readings';

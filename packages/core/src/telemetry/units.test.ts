@@ -19,7 +19,7 @@ it.each([
   ['manifoldPressure', 200, IMPERIAL_UNITS, '29.0 psi'],
   ['afr', 11.8, METRIC_UNITS, '11.8:1'],
   ['lambda', 0.8, METRIC_UNITS, '0.80'],
-])('formats %s %d in %j as %s', (channelKey, value, units, expected) => {
+] as const)('formats %s %d in %j as %s', (channelKey, value, units, expected) => {
   expect(formatChannelValueWithUnit(channelKey, value, units)).toBe(expected);
 });
 

@@ -1,9 +1,15 @@
 import * as v from 'valibot';
 
-import { EMPTY_VEHICLE_FORM, toVehicleFormValues, vehicleFormSchema } from './vehicleForm';
+import {
+  EMPTY_VEHICLE_FORM,
+  toVehicleFormValues,
+  vehicleFormSchema,
+  type VehicleFormValues,
+} from './vehicleForm';
 
-const parseForm = (values) =>
-  v.safeParse(vehicleFormSchema, { ...EMPTY_VEHICLE_FORM, name: 'Silvia', ...values });
+function parseForm(values: Partial<VehicleFormValues>) {
+  return v.safeParse(vehicleFormSchema, { ...EMPTY_VEHICLE_FORM, name: 'Silvia', ...values });
+}
 
 it('trims text and turns blank optional fields into null', () => {
   expect(parseForm({ name: ' Silvia ', make: 'Nissan ', model: ' ', year: ' ' }).output).toEqual({
@@ -19,7 +25,7 @@ it.each(['1999', ' 1999 ', '１９９９'])('reads the year %j as 1999', (year) 
 });
 
 it.each(['99', '1885', '2101', '1999.5', 'S15', '2e3'])('refuses the year %j', (year) => {
-  expect(parseForm({ year }).issues[0].message).toBe('Enter a year from 1886 to 2100.');
+  expect(parseForm({ year }).issues?.[0].message).toBe('Enter a year from 1886 to 2100.');
 });
 
 it('accepts a name of 40 characters', () => {
@@ -30,7 +36,7 @@ it.each([
   ['   ', 'Enter a name.'],
   ['x'.repeat(41), 'Use at most 40 characters.'],
 ])('refuses the name %j', (name, expectedMessage) => {
-  expect(parseForm({ name }).issues[0].message).toBe(expectedMessage);
+  expect(parseForm({ name }).issues?.[0].message).toBe(expectedMessage);
 });
 
 it('parses an unedited form back to the same details', () => {

@@ -1,4 +1,4 @@
-/** An export is the same in every locale and unit setting, and holds no user text. */
+/** The output depends on the samples alone: not on the locale, the display units or any name that a user typed. */
 import { formatFileTimestamp } from '../../format/dates';
 import { iterateChunks } from '../iterateChunks';
 import type { ChunkReader, SampleChunk } from '../sampleChunk';

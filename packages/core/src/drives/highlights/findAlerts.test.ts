@@ -1,15 +1,9 @@
+import { buildAlertEvent } from '../../../test/buildAlertEvent';
 import { type Columns, repeatValue, toDriveSamples, yieldImmediately } from '../../../test/sampleColumns';
 import type { AlertEvent } from '../../alerts/alertEvent';
 import { findAlerts } from './findAlerts';
 
-const OIL_ALERT: AlertEvent = {
-  id: '3f0e1a52-7c1d-4a43-9d55-0a8a8d1f6b10',
-  channel: 'oilTemp',
-  value: 121,
-  threshold: 120,
-  at: 0,
-  elapsedMs: 2000,
-};
+const OIL_ALERT = buildAlertEvent();
 
 function findAlertsIn(columns: Columns, alertEvents: AlertEvent[]) {
   return findAlerts(toDriveSamples(columns), alertEvents, yieldImmediately);

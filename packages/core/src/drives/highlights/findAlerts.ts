@@ -50,10 +50,13 @@ function toAlertHighlight(
 ): HighlightOfKind<'alert'> {
   const { channel, threshold } = event;
   const { comparison, durationMs } = ALERT_RULES[channel];
-  const extreme = comparison === 'below' ? 'min' : 'max';
-  const runExtremes = runs.map((run) => getRangeStatistics(samples, channel, run)?.[extreme] ?? event.value);
+  const selectWorst = comparison === 'below' ? Math.min : Math.max;
+  const runExtremes = runs.map((run) => {
+    const statistics = getRangeStatistics(samples, channel, run);
+    return statistics === null ? event.value : selectWorst(statistics.min, statistics.max);
+  });
   // The alert monitor sees every frame, so `event.value` can be worse than any sample.
-  const worstValue = Math[extreme](event.value, ...runExtremes);
+  const worstValue = selectWorst(event.value, ...runExtremes);
   const worstRun = runs[runExtremes.indexOf(worstValue)];
   const onset = getOnsetRange(event, samples.sampleCount);
   return {

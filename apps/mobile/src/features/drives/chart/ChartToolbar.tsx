@@ -4,7 +4,7 @@ import {
   getSpanMs,
   getTimeAtFraction,
   MIN_VIEWPORT_SPAN_MS,
-  placeViewport,
+  anchorViewport,
 } from '@engine-telemetry/core/chart/viewport';
 import { SAMPLE_INTERVAL_MS } from '@engine-telemetry/core/drives/sampleTiming';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -37,7 +37,7 @@ export function ChartToolbar({ controller }: { controller: ChartController }): R
     const { viewport, cursorIndex } = positionStore.getState();
     const cursorMs = cursorIndex * SAMPLE_INTERVAL_MS;
     const anchorMs = containsTime(viewport, cursorMs) ? cursorMs : getTimeAtFraction(viewport, 0.5);
-    showViewport(placeViewport({ anchorMs, anchorFraction: 0.5, spanMs: spanMs / scale }, sampleCount));
+    showViewport(anchorViewport({ anchorMs, anchorFraction: 0.5, spanMs: spanMs / scale }, sampleCount));
   }
 
   return (
