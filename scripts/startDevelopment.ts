@@ -1,4 +1,4 @@
-/** Starts the phone app's dev entry point and, when PostgreSQL answers, the server with the web dashboard. */
+/** `npm run dev`: runs the phone preview and, when PostgreSQL answers, the server with the web dashboard. */
 import concurrently from 'concurrently';
 
 import {
