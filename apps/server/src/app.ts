@@ -13,6 +13,7 @@ import { addGrantRoutes } from './grants/grantRoutes';
 import { drainConnectionsOnClose } from './http/drainConnections';
 import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/httpErrors';
+import { registerJsonBodyParser } from './http/jsonBody';
 import { logSerializers } from './http/logSerializers';
 import { createRouter, type FindRequestUser } from './http/router';
 import { registerSecurityHeaders } from './http/securityHeaders';
@@ -21,7 +22,6 @@ import { addShareLinkRoutes } from './shareLinks/shareLinkRoutes';
 import { addSyncRoutes } from './sync/syncRoutes';
 import { addVehicleRoutes } from './vehicles/vehicleRoutes';
 
-/** Fastify applies a body limit to the decompressed bytes. */
 const DEFAULT_BODY_LIMIT_BYTES = 32 * 1_024;
 
 interface AppOptions extends Dependencies {
@@ -46,7 +46,8 @@ export async function createApp({ logStream, ...dependencies }: AppOptions): Pro
 
   await registerSecurityHeaders(app, config);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip', 'identity'] });
+  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  registerJsonBodyParser(app);
 
   const findRequestUser: FindRequestUser = async (request) => {
     const token = getSessionToken(request);

@@ -103,6 +103,15 @@ describe('body encoding', () => {
     expect(response.status).toBe(400);
   });
 
+  it('answers 415 for an encoding other than gzip', async () => {
+    const response = await sendBody('put', VEHICLE_PATH, JSON.stringify(VEHICLE)).set(
+      'Content-Encoding',
+      'br',
+    );
+
+    expect(response.status).toBe(415);
+  });
+
   it('applies the body limit after decompression', async () => {
     const { drivePath } = await startUpload();
     const body = gzipSync(`{"sampleCount":2,"columns":{}}${' '.repeat(600 * 1_024)}`);

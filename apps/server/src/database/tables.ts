@@ -4,7 +4,6 @@ import type { Grant, ShareLink } from '@engine-telemetry/core/api/sharingEndpoin
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { DriveOverview } from '@engine-telemetry/core/drives/driveOverview';
 import type { DriveSummary } from '@engine-telemetry/core/drives/driveSummary';
-import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import type { Vehicle } from '@engine-telemetry/core/vehicles/vehicle';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
@@ -34,7 +33,7 @@ export interface Tables {
     driveId: string;
     chunkIndex: number;
     sampleCount: number;
-    chunk: JSONColumnType<SampleChunk>;
+    gzippedChunk: Buffer;
   };
   alertEvents: AlertEvent & { driveId: string };
   tombstones: { ownerId: string; tableName: SyncedTableName; id: string };

@@ -18,6 +18,7 @@ import type { Database } from '../database/database';
 import { createNotFoundError } from '../http/httpErrors';
 import { getListAccess, type Access, type DriveAccess } from './driveAccess';
 import { formatCursor, parseCursor } from './driveCursor';
+import { decodeChunk } from './storedChunk';
 
 export const DRIVE_COLUMNS = [
   'drives.id',
@@ -108,11 +109,12 @@ export async function readChunks(
 ): Promise<SampleChunk[]> {
   const rows = await database
     .selectFrom('driveSamples')
-    .select('chunk')
+    .select('gzippedChunk')
     .where('driveId', '=', driveId)
     .where('chunkIndex', '>=', firstChunkIndex)
     .where('chunkIndex', '<', firstChunkIndex + chunkCount)
     .orderBy('chunkIndex')
     .execute();
-  return rows.map(({ chunk }) => (includeRoute ? chunk : removeRouteFromChunk(chunk)));
+  const chunks = await Promise.all(rows.map(({ gzippedChunk }) => decodeChunk(gzippedChunk)));
+  return includeRoute ? chunks : chunks.map(removeRouteFromChunk);
 }

@@ -4,18 +4,21 @@ import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drive
 
 import type { Database } from '../database/database';
 import { getUploadState } from '../drives/driveAccess';
+import { encodeChunk } from '../drives/storedChunk';
 
 interface ChunkUpload {
   driveId: string;
   chunkIndex: number;
   chunk: SampleChunk;
+  /** The request body that `chunk` was parsed from. Storing it saves serializing and compressing again. */
+  gzippedBody?: Buffer | null;
 }
 
 /** Samples are immutable: a chunk that is already stored is kept. */
 export async function putChunk(
   database: Database,
   ownerId: string,
-  { driveId, chunkIndex, chunk }: ChunkUpload,
+  { driveId, chunkIndex, chunk, gzippedBody }: ChunkUpload,
 ): Promise<void> {
   const drive = await getUploadState(database, ownerId, driveId);
   const chunkCount = getChunkCount(drive.sampleCount);
@@ -31,7 +34,7 @@ export async function putChunk(
 
   await database
     .insertInto('driveSamples')
-    .values({ driveId, chunkIndex, sampleCount, chunk: JSON.stringify(chunk) })
+    .values({ driveId, chunkIndex, sampleCount, gzippedChunk: gzippedBody ?? (await encodeChunk(chunk)) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

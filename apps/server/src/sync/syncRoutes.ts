@@ -1,6 +1,7 @@
 import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 
 import type { Dependencies } from '../dependencies';
+import { getGzippedBody } from '../http/jsonBody';
 import type { Router } from '../http/router';
 import { putChunk } from './chunkUpload';
 import { completeDrive } from './completeDrive';
@@ -28,7 +29,8 @@ export function addSyncRoutes(router: Router, { database }: Dependencies): void 
   );
   router.addUserRoute(
     syncEndpoints.putChunk,
-    ({ user, params, body }) => putChunk(database, user.id, { ...params, chunk: body }),
+    ({ user, params, body, request }) =>
+      putChunk(database, user.id, { ...params, chunk: body, gzippedBody: getGzippedBody(request) }),
     { bodyLimit: CHUNK_BODY_LIMIT_BYTES },
   );
   router.addUserRoute(

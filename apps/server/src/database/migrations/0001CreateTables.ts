@@ -65,14 +65,15 @@ export const createTables: Migration = {
       CREATE INDEX ON drives (owner_id, started_at, id);
       CREATE INDEX ON drives (vehicle_id, started_at, id);
 
-      -- json, not jsonb: no query reads inside a chunk, and jsonb converts every number on each write and read.
       CREATE TABLE drive_samples (
         drive_id uuid NOT NULL REFERENCES drives ON DELETE CASCADE,
         chunk_index integer NOT NULL,
         sample_count integer NOT NULL,
-        chunk json NOT NULL,
+        gzipped_chunk bytea NOT NULL,
         PRIMARY KEY (drive_id, chunk_index)
       );
+      -- Stops PostgreSQL from trying to compress it again.
+      ALTER TABLE drive_samples ALTER gzipped_chunk SET STORAGE EXTERNAL;
 
       CREATE TABLE alert_events (
         drive_id uuid NOT NULL REFERENCES drives ON DELETE CASCADE,
