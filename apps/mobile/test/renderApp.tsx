@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '../src/runtime/AppProviders';
 import { startTestRuntime } from './startTestRuntime';
@@ -12,16 +13,18 @@ jest.dontMock('react-native-reanimated');
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 
 /** Renders the real routes at `url`. `prepare({ services, runtime })` runs before the first render. */
-export async function renderApp({ url = '/', prepare, ...runtimeOptions } = {}) {
+export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOptions } = {}) {
   const { services, runtime } = await startTestRuntime(runtimeOptions);
   await prepare?.({ services, runtime });
 
   const view = renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => (
-      <AppProviders services={services} runtime={runtime}>
-        {children}
-      </AppProviders>
+      <Profiler id="app" onRender={() => onCommit?.()}>
+        <AppProviders services={services} runtime={runtime}>
+          {children}
+        </AppProviders>
+      </Profiler>
     ),
   });
 

@@ -61,7 +61,7 @@ export function startCompanions(dependencies: Dependencies): void {
     for (const publisher of publishers) publisher.publishSnapshot(snapshot);
   }
 
-  /** While live, the gauges refresh the displays within 100 ms, with values and alerts that agree. */
+  /** While live, the gauges refresh the displays 9 times a second, with values and alerts that agree. */
   function refreshDisplaysUnlessLive(): void {
     if (!isLive()) refreshDisplays();
   }

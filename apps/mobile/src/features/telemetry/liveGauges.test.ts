@@ -25,15 +25,14 @@ it('keeps the alert state until the rule re-arms', async () => {
   expect(getGauges(app).oilTemp.state).toBe('alert');
 });
 
-it('refreshes at most 10 times a second', async () => {
+it('refreshes 9 times a second', async () => {
   const app = await startLiveRuntime();
   const listener = jest.fn();
   app.runtime.liveGauges.store.subscribe(listener);
 
   await app.sendValues({}, 10_000);
 
-  expect(listener.mock.calls.length).toBeGreaterThan(80);
-  expect(listener.mock.calls.length).toBeLessThanOrEqual(100);
+  expect(listener).toHaveBeenCalledTimes(90);
 });
 
 it('ignores cranking for the minimum voltage', async () => {

@@ -17,7 +17,8 @@ import type { Preferences } from '../preferences/preferences';
 import type { LiveTelemetry } from './liveTelemetry';
 import { createPeakTracker } from './peakTracker';
 
-const MIN_REFRESH_INTERVAL_MS = 100;
+/** The dashboard may commit 10 times a second, and the elapsed time of a recording takes one of those commits. */
+const REFRESHES_PER_SECOND = 9;
 const SILENCE_CHECK_INTERVAL_MS = 250;
 /** Data that returns after this long belongs to a new outing, with new peaks. */
 const PEAK_RESET_SILENCE_MS = 30 * 60_000;
@@ -36,7 +37,7 @@ export interface LiveGaugesState {
   faultFlags: number | null;
 }
 
-/** What the dashboard and the companion displays show. Frames refresh it at most 10 times a second. */
+/** What the dashboard and the companion displays show. Frames refresh it at most 9 times a second. */
 export interface LiveGauges {
   store: StoreApi<LiveGaugesState>;
   resetPeaks: () => void;
@@ -48,6 +49,10 @@ interface Dependencies {
   connection: Connection;
   preferences: Preferences;
   telemetry: LiveTelemetry;
+}
+
+function getRefreshIndex(timeMs: number): number {
+  return Math.floor((timeMs * REFRESHES_PER_SECOND) / 1_000);
 }
 
 function getAbnormalStates(
@@ -102,7 +107,7 @@ export function createLiveGauges({
   }
 
   function refreshGaugesIfDue(timeMs: number): void {
-    if (timeMs - lastRefreshTimeMs >= MIN_REFRESH_INTERVAL_MS && isLive()) refreshGauges(timeMs);
+    if (getRefreshIndex(timeMs) > getRefreshIndex(lastRefreshTimeMs) && isLive()) refreshGauges(timeMs);
   }
 
   function resetPeaks(): void {
