@@ -15,3 +15,16 @@ it.each([
 
   expect(clock.getMonotonicMs() - startTimeMs).toBe(expectedElapsedMs);
 });
+
+it.each([
+  [9, 0],
+  [10, 1],
+])('after %d ms of work yields with %d timers', async (workDurationMs, expectedTimerCount) => {
+  const clock = createSystemClock();
+  await Promise.all([clock.yieldToEventLoop(), jest.advanceTimersByTimeAsync(0)]);
+  jest.advanceTimersByTime(workDurationMs);
+
+  void clock.yieldToEventLoop();
+
+  expect(jest.getTimerCount()).toBe(expectedTimerCount);
+});
