@@ -1,7 +1,6 @@
 /** A stand-in interface that sends one JSON object per notification, such as `{"rpm":3450,"boost":0.82}`. */
 import { CHANNEL_KEYS } from '@engine-telemetry/core/telemetry/channels';
 import { addReading, type DecodeResult } from '@engine-telemetry/core/telemetry/readings';
-import { strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
 import { BLUETOOTH_PROFILES, type BluetoothProfile } from '../src/services/bluetoothProfiles';
@@ -14,12 +13,11 @@ const frameSchema = v.pipe(
 );
 
 export function encodeJsonFrame(frame: v.InferOutput<typeof frameSchema>): Uint8Array {
-  return strToU8(JSON.stringify(frame));
+  return new TextEncoder().encode(JSON.stringify(frame));
 }
 
 function decodeJsonFrame(bytes: Uint8Array): DecodeResult {
-  // Latin-1 decoding accepts every byte sequence, and a valid frame is ASCII.
-  const frame = v.safeParse(frameSchema, strFromU8(bytes, true));
+  const frame = v.safeParse(frameSchema, new TextDecoder().decode(bytes));
   if (!frame.success) return { readings: {}, frameCount: 0, errorCount: 1 };
 
   const result: DecodeResult = { readings: {}, frameCount: 1, errorCount: 0 };

@@ -1,8 +1,5 @@
 import { createApiClient, type ApiClient } from '@engine-telemetry/core/api/apiClient';
-import { gzipSync, strToU8 } from 'fflate';
-
-/** Compression blocks the JavaScript thread. The default level 6 takes half as long again to save 3 % more. */
-const GZIP_LEVEL = 4;
+import { gzip } from 'pako';
 
 interface HttpOptions {
   serverUrl: string;
@@ -24,7 +21,7 @@ export function createHttpApiClient({ serverUrl, fetch }: HttpOptions): ApiClien
   return createApiClient({
     baseUrl: serverUrl,
     createTimeoutSignal: (timeoutMs: number) => AbortSignal.timeout(timeoutMs),
-    gzipText: (text) => gzipSync(strToU8(text), { level: GZIP_LEVEL }),
+    gzipText: gzip,
     async fetch(url, options) {
       const response = await fetch(url, options);
       return {
