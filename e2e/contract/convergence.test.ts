@@ -59,8 +59,7 @@ const clockSkewArbitrary = fc.constantFrom(0, 60_000, DAY_MS, -365 * DAY_MS);
 
 /** The phones are offline between syncs, so that their edits conflict. */
 async function syncOnce(phone) {
-  phone.services.networkMonitor.setOnline(true);
-  await phone.waitForSync();
+  await phone.restoreNetwork();
   phone.services.networkMonitor.setOnline(false);
 }
 
@@ -76,8 +75,8 @@ function getSyncedFields({ drives, vehicles }) {
   return Object.fromEntries(entries);
 }
 
-/** Picks by name, because ids are random and a seed must always give the same steps. */
-function pickRow(rows, rowIndex) {
+/** Selects by name, because ids are random and a seed must always give the same steps. */
+function selectRow(rows, rowIndex) {
   return rows.sort((first, second) => first.name.localeCompare(second.name))[rowIndex % rows.length];
 }
 
@@ -97,8 +96,8 @@ describeEachBackend('Two phones with skewed clocks', (backend) => {
       phones.forEach(({ services }) => services.clock.shiftEpoch(delayMs));
       const phone = phones[phoneIndex];
       const { drives, vehicles } = await readPhoneRows(phone);
-      const drive = pickRow(drives, rowIndex);
-      const vehicle = pickRow(vehicles, rowIndex);
+      const drive = selectRow(drives, rowIndex);
+      const vehicle = selectRow(vehicles, rowIndex);
       await OPERATIONS[operationName]({ phone, drive, vehicle, name: `Step ${stepIndex}`, expectedDriveIds });
       await phone.waitForSync();
     }

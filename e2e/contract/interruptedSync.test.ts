@@ -1,7 +1,8 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
 import { OIL_ALERT_EVENT } from '../../apps/mobile/test/storeDrive';
-import { startSignedInPhone, THREE_CHUNKS } from '../../apps/mobile/test/syncPhone';
+import { THREE_CHUNKS } from '../../apps/mobile/test/syncData';
+import { startSignedInPhone } from '../../apps/mobile/test/syncPhone';
 import { describeEachBackend } from './backends';
 
 const DRIVE_UPLOAD_REQUESTS = ['upsertDrive', 'putChunk', 'putChunk', 'putChunk', 'completeDrive'];
@@ -31,11 +32,6 @@ function failRequest(phone, { requestIndex, phase }) {
     return response;
   });
   return deliveredChunkKeys;
-}
-
-async function goOnline(phone) {
-  phone.services.networkMonitor.setOnline(true);
-  await phone.waitForSync();
 }
 
 describeEachBackend('An interrupted sync', (backend) => {
@@ -75,7 +71,7 @@ describeEachBackend('An interrupted sync', (backend) => {
   it('has the requests that the failure table covers', async () => {
     const { phone } = await createUnsentChangesFixture();
 
-    await goOnline(phone);
+    await phone.restoreNetwork();
 
     expect(phone.requests.sentMethodNames).toEqual(SYNC_REQUESTS);
   });
@@ -85,7 +81,7 @@ describeEachBackend('An interrupted sync', (backend) => {
     async (failure) => {
       const { phone, driveIds, expectedSnapshot } = await createUnsentChangesFixture();
       const deliveredChunkKeys = failRequest(phone, failure);
-      await goOnline(phone);
+      await phone.restoreNetwork();
       expect(phone.runtime.syncEngine.store.getState().error).toBeInstanceOf(NetworkError);
 
       await phone.syncNow();

@@ -1,4 +1,5 @@
-import { startSignedInPhone, THREE_CHUNKS } from '../../apps/mobile/test/syncPhone';
+import { THREE_CHUNKS } from '../../apps/mobile/test/syncData';
+import { startSignedInPhone } from '../../apps/mobile/test/syncPhone';
 import { describeEachBackend } from './backends';
 
 const EMPTY_SNAPSHOT = { vehicles: [], drives: [], deletedVehicleIds: [], deletedDriveIds: [] };

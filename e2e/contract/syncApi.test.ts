@@ -164,7 +164,7 @@ describeEachBackend('SyncApi', (backend) => {
     ['deleteDrive', ({ drive }) => [drive.id]],
     ['getDriveCompletion', ({ drive }) => [drive.id]],
     ['getChunks', ({ drive }) => [drive.id, { firstChunkIndex: 0, chunkCount: 1 }]],
-  ])("answers %s for another owner's drive with 404", async (methodName, getParameters) => {
+  ])("rejects %s for another owner's drive with 404", async (methodName, getParameters) => {
     const upload = await uploadDrive();
     const otherAccount = await backend.createAccount();
 

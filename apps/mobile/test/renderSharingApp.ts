@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 
 import type { SharingApi } from '../src/services/sharingApi';
 import { renderApp } from './renderApp';
-import { createSyncActions, OWNER_CREDENTIALS } from './syncPhone';
+import { createSyncActions } from './syncActions';
+import { OWNER_CREDENTIALS } from './syncData';
 
 /** Renders the real routes with the owner signed in. `responses` replaces those methods of the sharing service. */
 export async function renderSharingApp(responses: Partial<SharingApi>, preferences = {}) {

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createNodeServices } from '../dev/nodeServices';
 import { renderApp } from './renderApp';
-import { createSyncActions, observeSyncRequests, OWNER_CREDENTIALS } from './syncPhone';
+import { createSyncActions } from './syncActions';
+import { OWNER_CREDENTIALS } from './syncData';
+import { observeSyncRequests } from './syncRequests';
 
 /** Renders the real routes against a fake server that has the owner's account. `prepare(phone)` runs first. */
 export async function renderSyncApp({ url, isSignedIn = true, prepare }) {

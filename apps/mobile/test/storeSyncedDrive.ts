@@ -1,4 +1,5 @@
-import { createSyncActions, OWNER_CREDENTIALS } from './syncPhone';
+import { createSyncActions } from './syncActions';
+import { OWNER_CREDENTIALS } from './syncData';
 
 /** Signs the owner in, stores a drive and uploads it. It can be `renderApp`'s `prepare`. */
 export async function storeSyncedDrive(app) {

@@ -1,4 +1,5 @@
 import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
+import { getNotificationTitles } from '../alertRecords';
 import { connectSimulator } from '../connectSimulator';
 import { MINUTE_MS, startRecordingFixture } from '../recordingFixture';
 
@@ -43,6 +44,6 @@ describe('20 minutes of frames with one disconnect, no screen mounted and all ti
   });
 
   it('give one notification', () => {
-    expect(app.services.notifier.store.getState().notifications).toHaveLength(1);
+    expect(getNotificationTitles(app)).toEqual(['Oil too hot: 125 °C']);
   });
 });

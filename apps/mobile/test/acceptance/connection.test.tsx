@@ -9,7 +9,7 @@ import { renderApp } from '../renderApp';
 const FRESH_INSTALL = { safetyAcknowledged: false, hasCompletedSetup: false };
 
 describe('acceptance check 1: first launch', () => {
-  it.each(['/', '/connect'])('shows only the safety notice at %s', async (url) => {
+  it.each(['/', '/connect', '/settings/alerts'])('shows only the safety notice at %s', async (url) => {
     await renderApp({ url, preferences: FRESH_INSTALL });
 
     expect(screen.getByRole('heading', { name: 'Before you drive' })).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { Modal } from 'react-native';
 
 import { connectSimulator } from '../../../test/connectSimulator';
 import { renderSyncApp } from '../../../test/renderSyncApp';
-import { OWNER_CREDENTIALS } from '../../../test/syncPhone';
+import { OWNER_CREDENTIALS } from '../../../test/syncData';
 
 function renderAccount(prepare = undefined) {
   return renderSyncApp({ url: '/settings/account', prepare });

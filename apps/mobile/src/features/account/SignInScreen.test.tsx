@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { connectSimulator } from '../../../test/connectSimulator';
 import { renderSyncApp } from '../../../test/renderSyncApp';
-import { OWNER_CREDENTIALS } from '../../../test/syncPhone';
+import { OWNER_CREDENTIALS } from '../../../test/syncData';
 
 const NEW_EMAIL = 'new@example.com';
 

@@ -1,13 +1,11 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 
+import { OTHER_CREDENTIALS, OWNER_CREDENTIALS, THREE_CHUNKS } from '../../../test/syncData';
 import {
   createSyncedDriveFixture,
   createSyncFixture,
-  OTHER_CREDENTIALS,
-  OWNER_CREDENTIALS,
   startSignedInPhone,
   startSyncPhone,
-  THREE_CHUNKS,
 } from '../../../test/syncPhone';
 
 const SIGNED_IN_STATE = { user: { email: 'owner@example.com' }, isSessionExpired: false };

@@ -1,5 +1,6 @@
 import { readAlertEvents } from '../../../test/alertRecords';
 import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/recordingFixture';
+import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
 
 const HOT_OIL = { oilTemp: 125 };
 
@@ -10,9 +11,9 @@ async function stopAndReadHighlights(app) {
 
 it('stores the event of an alert that fired while writes were failing', async () => {
   const app = await startRecordedDrive();
-  await app.services.sqlDatabase.executeScript('PRAGMA query_only = ON');
+  await setDatabaseReadOnly(app.services, true);
   await app.sendReadings(HOT_OIL, 3_000);
-  await app.services.sqlDatabase.executeScript('PRAGMA query_only = OFF');
+  await setDatabaseReadOnly(app.services, false);
 
   const driveId = await app.stopRecording();
 

@@ -2,6 +2,7 @@ import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 
 import { createNodeServices } from '../../../dev/nodeServices';
 import { getNotificationTitles, isAlarmPlaying, readAlertEvents } from '../../../test/alertRecords';
+import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
 import { startLiveRuntime } from '../../../test/startLiveRuntime';
 
 async function startWithOilAlert(options) {
@@ -39,7 +40,7 @@ describe('a firing', () => {
 
   it('notifies when the database cannot be written', async () => {
     const app = await startLiveRuntime();
-    await app.services.sqlDatabase.executeScript('PRAGMA query_only = ON');
+    await setDatabaseReadOnly(app.services, true);
 
     await app.sendValues({ coolantTemp: 110 }, 3_000);
 

@@ -97,7 +97,7 @@ describe('rate', () => {
     expect(showSnapshot.mock.calls).toEqual([[LIVE], [LOST]]);
   });
 
-  it('answers a request with one extra snapshot', async () => {
+  it('responds to a request with one extra snapshot', async () => {
     const { publisher, publishRepeatedly, showSnapshot } = createFixture('liveActivity');
     await publishRepeatedly(LIVE);
 

@@ -2,7 +2,7 @@ import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { createNodeServices } from '../../../dev/nodeServices';
-import { connectSimulator } from '../../../test/connectSimulator';
+import { startLiveRuntime } from '../../../test/startLiveRuntime';
 import { startTestRuntime } from '../../../test/startTestRuntime';
 import { createEventChannel } from '../../services/eventChannel';
 
@@ -18,8 +18,7 @@ function getLastSnapshot(services, kind) {
 async function startLiveApp(watchOverrides = {}) {
   const services = createNodeServices();
   Object.assign(findDisplay(services, 'watch'), watchOverrides);
-  const app = await startTestRuntime({ services });
-  await connectSimulator(app, { oilTemp: 96 });
+  const app = await startLiveRuntime({ services, channelOverrides: { oilTemp: 96 } });
   await services.clock.advanceTime(2_000);
   return app;
 }
@@ -126,7 +125,7 @@ it('stops repeating a signal after 5 s', async () => {
   expect(getLastSnapshot(services, 'watch')).toMatchObject({ alertText: 'Oil too hot', recentSignalIds: [] });
 });
 
-it("answers the watch's request with no frames and no timers", async () => {
+it("responds to the watch's request with no frames and no timers", async () => {
   const requests = createEventChannel();
   const { services } = await startLiveApp({ subscribeToRequests: requests.subscribe });
   services.clock.setTimersFrozen(true);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
+import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
 import { storeDrive } from '../../../test/storeDrive';
 import { storeVehicle } from '../../../test/storeVehicle';
 import { storeSyncedDrive } from '../../../test/storeSyncedDrive';
@@ -91,7 +92,7 @@ describe('renaming', () => {
 
   it('keeps the typed name when the write fails', async () => {
     const { enterName, pressButton, services } = await openDrive();
-    await services.sqlDatabase.executeScript('PRAGMA query_only = ON');
+    await setDatabaseReadOnly(services, true);
 
     await enterName('New tune');
     await pressButton('Save');

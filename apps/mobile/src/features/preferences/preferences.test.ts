@@ -1,4 +1,5 @@
 import { createNodeServices } from '../../../dev/nodeServices';
+import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
 import { startTestRuntime } from '../../../test/startTestRuntime';
 
 it('keeps a changed preference after a restart', async () => {
@@ -20,7 +21,7 @@ it('resets only the preference whose stored value is invalid', async () => {
 
 it('does not apply a change that could not be written', async () => {
   const { services, runtime } = await startTestRuntime();
-  await services.sqlDatabase.executeScript('PRAGMA query_only = ON');
+  await setDatabaseReadOnly(services, true);
 
   await Promise.allSettled([runtime.preferences.updatePreferences({ appearance: 'light' })]);
 

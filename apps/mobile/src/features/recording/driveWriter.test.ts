@@ -1,4 +1,5 @@
 import { setDatabaseFull } from '../../../dev/simulator/setDatabaseFull';
+import { getNotificationTitles } from '../../../test/alertRecords';
 import { MINUTE_MS, startRecordedDrive } from '../../../test/recordingFixture';
 
 const READINGS = { rpm: 3_450, oilTemp: 98, coolantTemp: 88, battery: 13.85, afr: 13.1 };
@@ -102,7 +103,7 @@ describe('full storage', () => {
 
     await app.sendReadings({ oilTemp: 125 }, 3_000);
 
-    expect(app.services.notifier.store.getState().notifications).toHaveLength(1);
+    expect(getNotificationTitles(app)).toEqual(['Oil too hot: 125 °C']);
   });
 
   it('leaves the earlier samples readable', async () => {

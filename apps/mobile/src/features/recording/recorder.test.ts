@@ -1,6 +1,7 @@
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/recordingFixture';
 import { rememberInterface } from '../../../test/rememberInterface';
+import { storeVehicle } from '../../../test/storeVehicle';
 
 const IDLE = { rpm: 900 };
 
@@ -66,10 +67,9 @@ describe('Record and Stop', () => {
 
   it("assigns the interface's vehicle", async () => {
     const app = await startRecordingFixture();
-    const vehicle = { id: 'vehicle-1', name: 'Silvia', ownerId: null, make: null, model: null, year: null };
-    await app.runtime.vehicleRepository.createVehicle({ ...vehicle, createdAt: 0 });
+    const vehicleId = await storeVehicle(app, { name: 'Silvia' });
     await rememberInterface(app);
-    await app.runtime.interfaceRepository.assignVehicle(SERIAL_LOGGER.id, vehicle.id);
+    await app.runtime.interfaceRepository.assignVehicle(SERIAL_LOGGER.id, vehicleId);
     await app.clock.advanceTime(0);
 
     await app.startRecording();

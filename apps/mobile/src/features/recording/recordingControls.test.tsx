@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { setDatabaseFull } from '../../../dev/simulator/setDatabaseFull';
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderApp } from '../../../test/renderApp';
+import { renderLiveApp } from '../../../test/renderLiveApp';
 
 async function pressRecord(channelOverrides = {}) {
-  const app = await renderApp({ prepare: (preparedApp) => connectSimulator(preparedApp, channelOverrides) });
+  const app = await renderLiveApp({ channelOverrides });
   await app.user.press(screen.getByRole('button', { name: 'Record' }));
   await app.advanceTime(3_000);
   return app;
@@ -46,7 +45,7 @@ it('shows that it is waiting after 10 minutes without data', async () => {
 });
 
 it('leads from the GPS indicator to the system settings when location is denied', async () => {
-  const { services, user, advanceTime } = await renderApp({ prepare: connectSimulator });
+  const { services, user, advanceTime } = await renderLiveApp();
   services.locationProvider.permissionStore.setState({ status: 'denied' });
 
   await user.press(screen.getByRole('button', { name: 'GPS is off' }));

@@ -1,7 +1,8 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
 import { OIL_ALERT_EVENT } from '../../../test/storeDrive';
-import { createSyncFixture, startSignedInPhone, THREE_CHUNKS } from '../../../test/syncPhone';
+import { THREE_CHUNKS } from '../../../test/syncData';
+import { createSyncFixture, startSignedInPhone } from '../../../test/syncPhone';
 
 const TEN_CHUNKS = Array.from({ length: 10 }, (_chunk, chunkIndex) => ({
   sampleCount: 600,

@@ -1,12 +1,8 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
 import { createFakeSyncApi } from '../../../dev/fakes/fakeSyncApi';
-import {
-  createSyncedDriveFixture,
-  createSyncFixture,
-  startSignedInPhone,
-  THREE_CHUNKS,
-} from '../../../test/syncPhone';
+import { THREE_CHUNKS } from '../../../test/syncData';
+import { createSyncedDriveFixture, createSyncFixture, startSignedInPhone } from '../../../test/syncPhone';
 
 async function createTwoPhoneFixture() {
   const fixture = await createSyncedDriveFixture();
@@ -52,8 +48,7 @@ describe('pullSnapshot', () => {
       await otherPhone.renameDrive(driveId, 'Online edit');
       await otherPhone.waitForSync();
 
-      phone.services.networkMonitor.setOnline(true);
-      await phone.waitForSync();
+      await phone.restoreNetwork();
 
       expect(await phone.findDrive(driveId)).toMatchObject({ name: expectedName, syncState: 'synced' });
       expect((await phone.getServerSnapshot()).drives).toMatchObject([{ name: expectedName }]);

@@ -1,5 +1,6 @@
 import { connectSimulator } from '../../../test/connectSimulator';
-import { createSyncFixture, OTHER_CREDENTIALS, OWNER_CREDENTIALS } from '../../../test/syncPhone';
+import { OTHER_CREDENTIALS, OWNER_CREDENTIALS } from '../../../test/syncData';
+import { createSyncFixture } from '../../../test/syncPhone';
 
 /** The owner is signed in and has recorded 2 s in a synced vehicle. */
 async function startSignedInRecording() {

@@ -1,12 +1,8 @@
 import { ApiError, NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
 import { connectSimulator } from '../../../test/connectSimulator';
-import {
-  createSyncedDriveFixture,
-  createSyncFixture,
-  startSyncPhone,
-  THREE_CHUNKS,
-} from '../../../test/syncPhone';
+import { THREE_CHUNKS } from '../../../test/syncData';
+import { createSyncedDriveFixture, createSyncFixture, startSyncPhone } from '../../../test/syncPhone';
 
 const RATE_LIMIT_ERROR = new ApiError({ status: 429, message: 'Too many requests.', retryAfterMs: 120_000 });
 
@@ -46,8 +42,7 @@ describe('sync triggers', () => {
     const driveId = await phone.storeDrive();
     await phone.waitForSync();
 
-    phone.services.networkMonitor.setOnline(true);
-    await phone.waitForSync();
+    await phone.restoreNetwork();
 
     expect(await phone.findDrive(driveId)).toMatchObject({ syncState: 'synced' });
   });

@@ -143,18 +143,13 @@ describe('the steps of a run', () => {
     return driveId;
   }
 
-  async function goOnline(phone) {
-    phone.services.networkMonitor.setOnline(true);
-    await phone.waitForSync();
-  }
-
   it('pulls, then pushes deletes, vehicles and drives', async () => {
     const { phone, driveId } = await createSyncedDriveFixture();
     phone.services.networkMonitor.setOnline(false);
     await phone.runtime.driveRepository.deleteDrive(driveId);
     await storeOffline(phone);
 
-    await goOnline(phone);
+    await phone.restoreNetwork();
 
     expect(phone.requests.sentMethodNames.join(' ')).toBe(
       'getSnapshot deleteDrive upsertVehicle upsertDrive putChunk putChunk putChunk completeDrive',
@@ -169,7 +164,7 @@ describe('the steps of a run', () => {
     const driveId = await storeOffline(phone);
     phone.requests.failOnce('getSnapshot', error);
 
-    await goOnline(phone);
+    await phone.restoreNetwork();
 
     expect(await phone.findDrive(driveId)).toMatchObject({ syncState: 'synced' });
   });
@@ -179,7 +174,7 @@ describe('the steps of a run', () => {
     const driveId = await storeOffline(phone);
     phone.requests.failOnce('upsertVehicle', new NetworkError());
 
-    await goOnline(phone);
+    await phone.restoreNetwork();
 
     expect(await phone.findDrive(driveId)).toMatchObject({ syncState: 'pending' });
   });
@@ -189,7 +184,7 @@ describe('the steps of a run', () => {
     const driveId = await storeOffline(phone);
     phone.requests.failOnce('upsertVehicle', createApiError(422));
 
-    await goOnline(phone);
+    await phone.restoreNetwork();
 
     expect(await phone.findDrive(driveId)).toMatchObject({
       syncState: 'failed',

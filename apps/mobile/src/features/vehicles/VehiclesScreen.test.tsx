@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { storeGeneratedDrive } from '../../../dev/simulator/storeGeneratedDrive';
 import { connectSimulator } from '../../../test/connectSimulator';
 import { renderApp } from '../../../test/renderApp';
+import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
 import { storeVehicle } from '../../../test/storeVehicle';
 
 const ACCOUNT = { id: '0b9f6a52-3c1d-4e87-b0a4-6d2e91c7f358', email: 'owner@example.com' };
@@ -59,7 +60,7 @@ describe('creating', () => {
 
   it('keeps the typed text when the save fails', async () => {
     const { pressButton, services } = await renderNamedForm();
-    await services.sqlDatabase.executeScript('PRAGMA query_only = ON');
+    await setDatabaseReadOnly(services, true);
 
     await pressButton('Save');
 
