@@ -1,6 +1,6 @@
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(3.75rem, 18%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(3.75rem, 18%, 4.5rem), 1fr));
   gap: 5px;
 }
 
