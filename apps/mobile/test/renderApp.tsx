@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { act, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
@@ -40,5 +40,27 @@ export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOption
   const user = userEvent.setup({
     advanceTimers: (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs)),
   });
-  return { services, runtime, user, advanceTime, getPathname: view.getPathname, unmount: view.unmount };
+
+  /** Presses the last button named `name`, which is the one in a sheet when a sheet is open. */
+  async function pressButton(name: string | RegExp) {
+    const buttons = await screen.findAllByRole('button', { name });
+    await user.press(buttons.at(-1));
+    await advanceTime(0);
+  }
+
+  async function fillField(label: string, text: string) {
+    await user.paste(await screen.findByLabelText(label), text);
+    await advanceTime(0);
+  }
+
+  return {
+    services,
+    runtime,
+    user,
+    advanceTime,
+    pressButton,
+    fillField,
+    getPathname: view.getPathname,
+    unmount: view.unmount,
+  };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { createNodeServices } from '../dev/nodeServices';
 import { renderApp } from './renderApp';
@@ -35,12 +35,5 @@ export async function renderSyncApp({ url, isSignedIn = true, prepare }) {
     requests,
     runAction,
     setOnline: (isOnline: boolean) => runAction(() => services.networkMonitor.setOnline(isOnline)),
-    fillField: (label: string, text: string) =>
-      runAction(() => fireEvent.changeText(screen.getByLabelText(label), text)),
-    /** Presses the last button named `name`, which is the one in a sheet when a sheet is open. */
-    async pressButton(name: string | RegExp) {
-      await app.user.press((await screen.findAllByRole('button', { name })).at(-1));
-      await app.advanceTime(0);
-    },
   };
 }

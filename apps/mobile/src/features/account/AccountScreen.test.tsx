@@ -124,16 +124,16 @@ describe('the adoption question after sign-in', () => {
   });
 
   it.each([
-    { answer: 'Add to account', expectedSyncState: 'synced' },
-    { answer: 'Not now', expectedSyncState: 'local' },
+    { buttonName: 'Add to account', expectedSyncState: 'synced' },
+    { buttonName: 'Not now', expectedSyncState: 'local' },
   ])(
-    'leaves the drives $expectedSyncState on "$answer"',
-    async ({ answer, expectedSyncState: syncState }) => {
+    'leaves the drives $expectedSyncState on "$buttonName"',
+    async ({ buttonName, expectedSyncState: syncState }) => {
       const app = await openQuestion();
 
-      await app.pressButton(answer);
+      await app.pressButton(buttonName);
 
-      expect(screen.queryByRole('button', { name: answer })).toBeNull();
+      expect(screen.queryByRole('button', { name: buttonName })).not.toBeOnTheScreen();
       expect(await app.listDrives()).toMatchObject([{ syncState }, { syncState }]);
     },
   );

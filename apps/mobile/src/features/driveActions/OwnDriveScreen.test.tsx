@@ -10,19 +10,14 @@ import { storeSyncedDrive } from '../../../test/storeSyncedDrive';
 async function openDrive(prepare = ({ runtime }) => storeDrive(runtime.database)) {
   const app = await renderApp({ url: '/history', prepare });
 
-  async function pressButton(name: string) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await app.advanceTime(0);
-  }
-
   async function enterName(name: string) {
-    await pressButton('Rename');
-    await app.user.paste(screen.getByLabelText('Name'), name);
+    await app.pressButton('Rename');
+    await app.fillField('Name', name);
   }
 
-  await pressButton('Open Track session');
+  await app.pressButton('Open Track session');
   await screen.findByRole('heading', { name: 'Highlights' });
-  return { ...app, pressButton, enterName };
+  return { ...app, enterName };
 }
 
 function openDamagedDrive(damageSql: string) {
@@ -58,7 +53,7 @@ describe('opening a drive', () => {
   it('offers no share link without an account', async () => {
     await openDrive();
 
-    expect(screen.queryByText('Share link')).toBeNull();
+    expect(screen.queryByText('Share link')).not.toBeOnTheScreen();
   });
 
   it('opens the share link sheet for a signed-in owner', async () => {
@@ -182,14 +177,14 @@ describe('deleting', () => {
 });
 
 describe('while the car moves', () => {
-  it.each(['Rename', 'Assign vehicle', 'Delete drive'])('answers "%s" with "Parked only"', async (name) => {
+  it.each(['Rename', 'Assign vehicle', 'Delete drive'])('refuses "%s" with "Parked only"', async (name) => {
     const { pressButton, runtime } = await openDrive();
     act(() => runtime.parkedLock.reportGpsSpeed(50, 0));
 
     await pressButton(name);
 
     expect(screen.getByText('Parked only')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
   });
 
   it('disables a confirmation that was already open', async () => {

@@ -58,7 +58,7 @@ describe('History', () => {
     await advanceTime(0);
 
     expect(screen.getByText('Assigned')).toBeOnTheScreen();
-    expect(screen.queryByText('Unassigned')).toBeNull();
+    expect(screen.queryByText('Unassigned')).not.toBeOnTheScreen();
   });
 
   it('shows all drives again when the selected vehicle is deleted', async () => {
@@ -107,7 +107,7 @@ describe('History', () => {
     await user.press(await screen.findByRole('button', { name: 'Delete Track session' }));
 
     expect(screen.getByText('Parked only')).toBeOnTheScreen();
-    expect(screen.queryByText('Delete this drive?')).toBeNull();
+    expect(screen.queryByText('Delete this drive?')).not.toBeOnTheScreen();
   });
 
   it('offers to try again after a failed read', async () => {

@@ -12,11 +12,7 @@ async function renderFirstLaunch({ bluetoothState = {}, permissionState = {} } =
   adapter.permissionStore.setState(permissionState);
   const app = await renderApp({ services, preferences: { hasCompletedSetup: false } });
   await app.advanceTime(1_000);
-  async function pressButton(name) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await app.advanceTime(0);
-  }
-  return { ...app, adapter, pressButton };
+  return { ...app, adapter };
 }
 
 describe('scanning', () => {
@@ -81,7 +77,7 @@ describe('Bluetooth availability', () => {
   it('offers the settings when the permission is denied', async () => {
     const { pressButton, services } = await renderFirstLaunch({ permissionState: { status: 'denied' } });
 
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     expect(services.systemUi.store.getState().settingsOpenCount).toBe(1);
   });
@@ -98,10 +94,10 @@ describe('Bluetooth availability', () => {
 
 describe('pairing', () => {
   it('assigns the interface to the car that the user names', async () => {
-    const { getPathname, pressButton, runtime, user } = await renderFirstLaunch();
+    const { fillField, getPathname, pressButton, runtime } = await renderFirstLaunch();
 
     await pressButton(/EMULOGGER/);
-    await user.paste(await screen.findByLabelText('Name'), 'Silvia S15');
+    await fillField('Name', 'Silvia S15');
     await pressButton('Save');
 
     expect(await runtime.vehicleRepository.listVehicles()).toMatchObject([

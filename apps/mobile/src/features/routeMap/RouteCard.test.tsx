@@ -27,7 +27,7 @@ const emitMapEvent = (eventName: string, ...data: unknown[]) =>
 
 function expectCoordinatesInsteadOfMap() {
   expect(screen.getByText('50.25000, 8.50000')).toBeOnTheScreen();
-  expect(screen.queryByText('Native map')).toBeNull();
+  expect(screen.queryByText('Native map')).not.toBeOnTheScreen();
 }
 
 describe('RouteCard', () => {
@@ -92,6 +92,6 @@ describe('RouteCard', () => {
     fireEvent.press(screen.getByText('All coordinates'));
     fireEvent.press(await screen.findByText('Try again'));
 
-    expect(screen.queryByText('Map unavailable')).toBeNull();
+    expect(screen.queryByText('Map unavailable')).not.toBeOnTheScreen();
   });
 });

@@ -21,9 +21,8 @@ async function renderSheet(preferences = {}) {
   };
   const app = await renderSharingApp(api, preferences);
   await app.openRoute(async ({ storeDrive }) => `/drives/${await storeDrive()}`);
-  const pressButton = async (name: string) => app.user.press(await screen.findByRole('button', { name }));
-  await pressButton('Share link');
-  return { ...app, api, pressButton };
+  await app.pressButton('Share link');
+  return { ...app, api };
 }
 
 async function renderSheetWithNewLink() {

@@ -26,7 +26,7 @@ describe('Storage', () => {
     await renderStorage(({ runtime }) => storeDrive(runtime.database));
 
     expect(screen.getByRole('button', { name: 'Delete Track session' })).toBeOnTheScreen();
-    expect(screen.queryByText('Remove')).toBeNull();
+    expect(screen.queryByText('Remove')).not.toBeOnTheScreen();
   });
 
   it('removes a synced drive from this phone and keeps it in History', async () => {

@@ -93,7 +93,9 @@ describe('opening a drive', () => {
     await app.pressButton('Sign in');
 
     expect(app.getPathname()).toBe('/settings/account/sign-in');
-    expect(screen.queryByText('This drive is stored online', { includeHiddenElements: true })).toBeNull();
+    expect(
+      screen.queryByText('This drive is stored online', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -120,7 +122,7 @@ describe('deleting a synced drive while offline', () => {
 
     await app.setOnline(true);
 
-    expect(screen.queryByText('1 deleted item still online')).toBeNull();
+    expect(screen.queryByText('1 deleted item still online')).not.toBeOnTheScreen();
   });
 });
 

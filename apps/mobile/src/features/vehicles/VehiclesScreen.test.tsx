@@ -12,16 +12,8 @@ async function storeVehicleWithDrive(app) {
   await storeGeneratedDrive(app, { vehicleId: await storeVehicle(app) });
 }
 
-async function renderVehicles(options) {
-  const app = await renderApp({ url: '/vehicles', ...options });
-  return {
-    ...app,
-    fillField: async (label, text) => app.user.paste(await screen.findByLabelText(label), text),
-    async pressButton(name) {
-      await app.user.press(await screen.findByRole('button', { name }));
-      await app.advanceTime(0);
-    },
-  };
+function renderVehicles(options) {
+  return renderApp({ url: '/vehicles', ...options });
 }
 
 async function renderNamedForm(options) {

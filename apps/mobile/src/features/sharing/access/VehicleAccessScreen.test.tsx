@@ -23,14 +23,13 @@ async function renderAccess({ grants = [] as Grant[], preferences = {} } = {}) {
   const app = await renderSharingApp(api, preferences);
   await app.openRoute(async ({ storeVehicle }) => `/vehicles/${await storeVehicle()}/access`);
 
-  const pressButton = async (name: string) => app.user.press(await screen.findByRole('button', { name }));
   const typeEmail = async (email: string) =>
     app.user.type(await screen.findByLabelText('Their e-mail'), email);
   async function sendInvitation(email: string) {
     await typeEmail(email);
-    await pressButton('Send invitation');
+    await app.pressButton('Send invitation');
   }
-  return { ...app, api, pressButton, typeEmail, sendInvitation };
+  return { ...app, api, typeEmail, sendInvitation };
 }
 
 describe('inviting', () => {

@@ -54,8 +54,7 @@ async function renderVehicles() {
   const app = await renderSharingApp(api);
 
   async function pressButtons(...names: RegExp[]) {
-    for (const name of names) await app.user.press(await screen.findByRole('button', { name }));
-    await app.advanceTime(0);
+    for (const name of names) await app.pressButton(name);
   }
   const openDrive = () => pressButtons(/Shared with me/, /Track MX-5/, /Dyno run/);
   return { ...app, api, drive, pressButtons, openDrive };
@@ -66,7 +65,7 @@ describe('Shared with me', () => {
     await renderApp({ url: '/vehicles' });
 
     expect(await screen.findByText('No vehicles yet')).toBeOnTheScreen();
-    expect(screen.queryByText('Shared with me')).toBeNull();
+    expect(screen.queryByText('Shared with me')).not.toBeOnTheScreen();
   });
 
   it('names the address to invite when nothing is shared', async () => {
@@ -127,7 +126,7 @@ describe('the history of a shared vehicle', () => {
     await act(async () => services.appLifecycle.setInForeground(true));
 
     expect(await screen.findByText('No longer shared with you')).toBeOnTheScreen();
-    expect(screen.queryByText('Dyno run')).toBeNull();
+    expect(screen.queryByText('Dyno run')).not.toBeOnTheScreen();
   });
 });
 
@@ -138,7 +137,9 @@ describe('a shared drive', () => {
     await openDrive();
 
     expect(await screen.findByRole('heading', { name: 'Highlights' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Rename|Assign|Share|Delete|More actions/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Rename|Assign|Share|Delete|More actions/ }),
+    ).not.toBeOnTheScreen();
   });
 
   it('says that its route is withheld', async () => {
