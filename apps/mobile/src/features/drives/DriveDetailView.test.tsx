@@ -1,5 +1,6 @@
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createColumn, createRamp, repeatValue } from '../../../../../packages/core/test/sampleColumns';
 import { dragCursor, pinchChart } from '../../../test/chartGestures';
@@ -191,5 +192,20 @@ describe('unreadable samples', () => {
     await user.press(screen.getByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByRole('switch', { name: 'RPM 1900' })).toBeOnTheScreen();
+  });
+});
+
+describe('with large text on a small phone', () => {
+  beforeEach(() => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 360, height: 640, scale: 2, fontScale: 1.3 });
+  });
+  afterEach(() => Dimensions.get.mockRestore());
+
+  it('shrinks a long value to fit its tile', async () => {
+    await renderDriveDetail({ speed: repeatValue(188, SAMPLE_COUNT) });
+
+    const tile = within(screen.getByRole('switch', { name: 'Speed 188 km/h' }));
+
+    expect(tile.getByText(/^188/)).toHaveStyle({ fontSize: 15 });
   });
 });

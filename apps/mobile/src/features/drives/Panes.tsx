@@ -1,12 +1,8 @@
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
-import { Stack } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PaneLayout } from './usePaneLayout';
-
-/** From iOS 26 a swipe anywhere on a screen goes back by default, which would compete with the chart's cursor. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface PanesProps {
   layout: PaneLayout;
@@ -20,7 +16,6 @@ interface PanesProps {
 export function Panes({ layout, beforeChart, chart, afterChart, contentScrollRef }: PanesProps): ReactNode {
   return (
     <View style={styles.panes}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       {layout.isSplit && (
         <View
           style={{ width: layout.plotWidth + 2 * LAYOUT.cardPadding + LAYOUT.screenPadding + LAYOUT.gap }}

@@ -1,7 +1,8 @@
 import { CHANNELS, type ChannelKey } from '@engine-telemetry/core/telemetry/channels';
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
+import { AppText, MAX_FONT_SCALE } from '../../ui/AppText';
 import { createThemedStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { TILE_HEIGHT } from './detailSizes';
@@ -41,7 +42,8 @@ export const ValueTile = memo(function ValueTile({
   const styles = useStyles();
   const { channelColors } = useTheme();
   const { label, shortLabel } = CHANNELS[channelKey];
-  const fontSize = getValueFontSize(valueText, unitText, width);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = getValueFontSize(valueText, unitText, width / fontScale);
 
   return (
     <Touchable

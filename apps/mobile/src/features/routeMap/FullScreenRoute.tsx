@@ -29,7 +29,8 @@ export function FullScreenRoute({ onRetry, onClose, ...viewProps }: FullScreenRo
   );
   return (
     <Modal
-      animationType="fade"
+      // iOS detaches the screen below an opaque modal, whose safe area insets then miss a rotation.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
