@@ -57,7 +57,7 @@ describeEachBackend('AuthClient', (backend) => {
     await expect(backend.authClient.resetPassword(confirmation)).rejects.toMatchObject(WRONG_CODE_ERROR);
   });
 
-  it('does not reveal whether an address has an account', async () => {
+  it('accepts a code request for a registered and an unregistered address alike', async () => {
     const { user } = await backend.createAccount();
 
     await expect(backend.authClient.sendSignUpCode(user.email)).resolves.toBeUndefined();

@@ -15,7 +15,7 @@ async function restartIntoHistory(page) {
   await page.getByRole('tab', { name: 'History' }).click();
 }
 
-test('a new user pairs, records a drive and finds it in History after a restart', async ({ page, phone }) => {
+test('the first drive of a fresh install survives a restart', async ({ page, phone }) => {
   await completeFirstLaunch(phone);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Oil temp.*9\d/ })).toBeVisible();

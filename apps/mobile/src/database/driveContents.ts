@@ -3,6 +3,9 @@ import type { DriveOverview } from '@engine-telemetry/core/drives/driveOverview'
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 
 import type { SqlDatabase } from '../services/sqlDatabase';
+import type { TableName } from './database';
+
+export const DRIVE_TABLES: TableName[] = ['drives', 'drive_overviews', 'drive_samples', 'alert_events'];
 
 export async function writeChunk(
   transaction: SqlDatabase,

@@ -7,8 +7,8 @@ import {
 } from '@engine-telemetry/core/drives/sampleChunk';
 
 import type { SqlValue } from '../services/sqlDatabase';
-import type { Database, TableName } from './database';
-import { deleteDriveRows, deleteSamplesAndOverview, writeOverview } from './driveContents';
+import type { Database } from './database';
+import { deleteDriveRows, deleteSamplesAndOverview, DRIVE_TABLES, writeOverview } from './driveContents';
 import {
   type DriveRow,
   parseJsonColumn,
@@ -16,8 +16,6 @@ import {
   type StoredDrive,
   toStoredDrive,
 } from './driveRows';
-
-const DRIVE_TABLES: TableName[] = ['drives', 'drive_overviews', 'drive_samples', 'alert_events'];
 
 /** Validating 2,000 summaries at once would stall the live pipeline. */
 const DRIVES_PER_READ = 100;

@@ -67,7 +67,7 @@ export interface BluetoothAdapter {
 
   /**
    * Needs no scan, and resolves at once for a connected peripheral. It can stay pending indefinitely
-   * while the peripheral is out of range, and switching the adapter off does not reject it.
+   * while the peripheral is out of range, and also after `adapterState` becomes `off`.
    */
   connectPeripheral: (peripheralId: string) => Promise<void>;
   /** Also cancels a pending attempt. An established link ends with a disconnect event. */

@@ -5,7 +5,7 @@ export interface Clock {
   getEpochMs: () => number;
   /** Time from an arbitrary origin that never decreases and includes device sleep. Use it for every duration. */
   getMonotonicMs: () => number;
-  /** Timers drift and stop in the background, so a callback must compare timestamps. */
+  /** A callback can be late, or deferred while the app is suspended, so it must read the time itself. */
   startTimeout: (callback: () => void, delayMs: number) => CancelTimer;
   startInterval: (callback: () => void, intervalMs: number) => CancelTimer;
   /** Lets pending Bluetooth and touch events run between the steps of a long computation. */

@@ -3,7 +3,7 @@ import { getNotificationTitles } from '../alertRecords';
 import { connectSimulator } from '../connectSimulator';
 import { MINUTE_MS, startRecordingFixture } from '../recordingFixture';
 
-describe('20 minutes of frames with one disconnect, no screen mounted and all timers frozen', () => {
+describe('a suspended app that records for 20 minutes and disconnects once', () => {
   let app;
   let driveId;
 
@@ -25,11 +25,11 @@ describe('20 minutes of frames with one disconnect, no screen mounted and all ti
     driveId = await app.stopRecording();
   });
 
-  it('give one drive with a sample for every 100 ms', async () => {
+  it('produces one drive with a sample for every 100 ms', async () => {
     expect(await app.listDrives()).toMatchObject([{ state: 'complete', sampleCount: 12_001 }]);
   });
 
-  it('give one gap, from a second after the disconnect until the reconnect', async () => {
+  it('produces one gap, from a second after the disconnect until the reconnect', async () => {
     const { highlights } = await app.runtime.driveRepository.readOverview(driveId);
 
     expect(highlights.filter(({ kind }) => kind === 'dataGap')).toMatchObject([
@@ -37,13 +37,13 @@ describe('20 minutes of frames with one disconnect, no screen mounted and all ti
     ]);
   });
 
-  it('give one alert event, 2 s after the oil became too hot', async () => {
+  it('produces one alert event, 2 s after the oil became too hot', async () => {
     expect(await app.runtime.alertEventRepository.listAlertEvents(driveId)).toMatchObject([
       { channel: 'oilTemp', value: 125, elapsedMs: expect.closeTo(902_000, -3) },
     ]);
   });
 
-  it('give one notification', () => {
+  it('produces one notification', () => {
     expect(getNotificationTitles(app)).toEqual(['Oil too hot: 125 °C']);
   });
 });

@@ -3,6 +3,7 @@ import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { Vehicle } from '@engine-telemetry/core/vehicles/vehicle';
 
 import type { Database } from '../database';
+import { DRIVE_TABLES } from '../driveContents';
 import { mergeDriveRow, mergeVehicleRow, purgeDriveRows } from './mergeStatements';
 
 /** Takes a JSON array of ids as one parameter. */
@@ -58,9 +59,7 @@ export function createMergeQueries(database: Database): MergeQueries {
       }),
 
     purgeDrive: (driveId) =>
-      database.runTransaction(['drives', 'drive_overviews', 'drive_samples', 'alert_events'], (transaction) =>
-        purgeDriveRows(transaction, driveId),
-      ),
+      database.runTransaction(DRIVE_TABLES, (transaction) => purgeDriveRows(transaction, driveId)),
 
     requeueAbsentRows: (ownerId, { vehicles, drives }) =>
       database.runTransaction(['vehicles', 'drives'], async (transaction) => {

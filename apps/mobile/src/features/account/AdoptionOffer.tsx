@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { Notice } from '../../ui/Notice';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 
 /** Returns "3 drives and 1 vehicle", without a part whose count is 0. */
 function formatUnownedCounts({ driveCount, vehicleCount }: UnownedCounts): string {
@@ -63,7 +63,7 @@ export function AdoptionOffer({ user }: { user: User }): ReactNode {
       <AppText color="textSecondary">
         Everything you saved while signed out will sync to {user.email}, including any recorded routes.
       </AppText>
-      {adoption.isError && <ErrorMessage message={SAVE_FAILED_TOAST.message} />}
+      {adoption.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
       <View style={styles.buttons}>
         <Button label="Not now" variant="secondary" onPress={closeQuestion} style={styles.button} />
         <Button

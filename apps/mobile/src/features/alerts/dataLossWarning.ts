@@ -12,7 +12,7 @@ interface Dependencies extends Pick<Services, 'clock' | 'createUuid'> {
   parkedLock: ParkedLock;
 }
 
-/** Tells the driver that alerts have stopped, when the data stops while the car is moving. */
+/** Sends a signal when the connection of a moving car leaves `live`, because no alert can fire without frames. */
 export function startDataLossWarning({
   alertSignals,
   clock,

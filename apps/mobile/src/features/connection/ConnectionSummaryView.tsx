@@ -20,7 +20,7 @@ const TONE_ICONS = {
 
 export const CONNECT_ACTION = { label: 'Connect', onPress: (): void => router.push('/connect') };
 
-/** The connection's state in a sentence, with the next step as a button. */
+/** The connection's state as text, and the button that resolves a problem. */
 export function ConnectionSummaryView(): ReactNode {
   const state = useConnectionState((connectionState) => connectionState);
   const { tone, title, message } = describeConnection(state);

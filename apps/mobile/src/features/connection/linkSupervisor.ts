@@ -1,6 +1,6 @@
 /**
- * Keeps one interface connected and publishes its readings. A suspended iOS app runs no timers and is woken
- * only by a link or a pending attempt. Therefore a disconnect starts the next attempt synchronously, and a
+ * Keeps one interface connected and publishes its readings. iOS stops timers during suspension and resumes the app
+ * only for a link or a pending attempt. Therefore a disconnect starts the next attempt synchronously, and a
  * silent link stays open for the whole retry delay.
  */
 import { VALUE_TIMEOUT_MS } from '@engine-telemetry/core/telemetry/latestValues';

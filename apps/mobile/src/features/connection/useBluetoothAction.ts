@@ -10,7 +10,7 @@ export function useBluetoothAction(): { label: string; onPress: () => void } | u
   const problem = useConnectionState(findBluetoothProblem);
   switch (problem) {
     case 'permissionDenied':
-      return { label: 'Open Settings', onPress: () => void systemUi.openAppSettings() };
+      return { label: 'Open settings', onPress: () => void systemUi.openAppSettings() };
     case 'permissionRequired':
       return { label: 'Allow access', onPress: connection.requestPermission };
     case 'adapterOff':

@@ -12,13 +12,14 @@ import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { useIsScreenVisible } from '../../ui/screenVisibility';
 import { StateView } from '../../ui/StateView';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
+import { useConnectionState } from '../connection/useConnectionState';
 import { RecordBar } from '../recording/RecordBar';
 import { DashboardHeader } from './DashboardHeader';
 import { TileGrid } from './TileGrid';
 
 /** Half of a split screen can be wider than it is high, and still too narrow for four columns. */
 const MIN_WIDE_WIDTH = 560;
-const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 const MAX_COMPACT_HEIGHT = 700;
 
 /** Android cannot release the lock once its activity is destroyed, and then ignores the next activity's request. */
@@ -49,7 +50,8 @@ function GaugeDashboard(): ReactNode {
   useKeepAwakeWhileVisible();
   const { width, height } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WIDTH;
-  const isLandscapePhone = isWide && height <= MAX_LANDSCAPE_PHONE_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isLandscapePhone = isWide && isShortWindow;
   const stackedArrangement = isWide ? 'stackedWide' : 'stacked';
 
   return (
@@ -69,8 +71,8 @@ function GaugeDashboard(): ReactNode {
 }
 
 export function DashboardScreen(): ReactNode {
-  const { connection, recorder } = useRuntime();
-  const hasInterface = useStore(connection.store, (state) => state.rememberedInterface !== null);
+  const { recorder } = useRuntime();
+  const hasInterface = useConnectionState((state) => state.rememberedInterface !== null);
   // Stop must stay reachable when the interface is forgotten during a recording.
   const isRecorderIdle = useStore(recorder.store, (state) => state.status === 'idle');
   if (hasInterface || !isRecorderIdle) return <GaugeDashboard />;

@@ -13,7 +13,7 @@ import { LoadErrorView } from '../../ui/LoadErrorView';
 import { LoadingView } from '../../ui/LoadingView';
 import { RadioRow } from '../../ui/RadioRow';
 import { RowGroup } from '../../ui/RowGroup';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 import { useVehicles } from '../vehicles/useVehicles';
 
 export function AssignVehicleForm({ drive, onClose }: { drive: Drive; onClose: () => void }): ReactNode {
@@ -56,7 +56,7 @@ export function AssignVehicleForm({ drive, onClose }: { drive: Drive; onClose: (
           />
         ))}
       </RowGroup>
-      {assignment.isError && <ErrorMessage message={SAVE_FAILED_TOAST.message} />}
+      {assignment.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
     </>
   );
 }

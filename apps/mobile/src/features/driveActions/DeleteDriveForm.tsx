@@ -8,13 +8,12 @@ import { Button } from '../../ui/Button';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { useOnlineDeleteText } from '../sync/useOnlineDeleteText';
 
-export function DeleteDriveForm({
-  drive,
-  onDeleted,
-}: {
+interface DeleteDriveFormProps {
   drive: StoredDrive;
   onDeleted: () => void;
-}): ReactNode {
+}
+
+export function DeleteDriveForm({ drive, onDeleted }: DeleteDriveFormProps): ReactNode {
   const { driveRepository } = useRuntime();
   const onlineDeleteText = useOnlineDeleteText('drive', drive);
   const deletion = useMutation({

@@ -20,8 +20,8 @@ interface DriveActionRowsProps {
 }
 
 export function DriveActionRows({ drive, onEdit, onShareLink }: DriveActionRowsProps): ReactNode {
-  const runWhenParked = useParkedGuard();
-  const startEdit = (edit: DriveEdit): void => runWhenParked(() => onEdit(edit));
+  const runIfParked = useParkedGuard();
+  const startEdit = (edit: DriveEdit): void => runIfParked(() => onEdit(edit));
   return (
     <RowGroup>
       <ListRow icon={Pencil} label="Rename" onPress={() => startEdit('rename')} />

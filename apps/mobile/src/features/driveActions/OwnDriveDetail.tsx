@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { navigateBack } from '../../ui/navigateBack';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { useAccount } from '../account/useAccount';
+import { useIsSignedIn } from '../account/useAccount';
 import type { DriveDetail } from '../drives/driveDetail';
 import { DriveDetailView } from '../drives/DriveDetailView';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
@@ -23,12 +23,12 @@ import { DriveActionSheet, type DriveActionStep } from './DriveActionSheet';
 export function OwnDriveDetail({ detail }: { detail: DriveDetail & { drive: StoredDrive } }): ReactNode {
   const { drive } = detail;
   const { driveRepository } = useRuntime();
-  const isSignedIn = useAccount().user !== null;
-  const runWhenParked = useParkedGuard();
+  const isSignedIn = useIsSignedIn();
+  const runIfParked = useParkedGuard();
   const [sheet, setSheet] = useState<DriveActionStep | 'shareLink' | null>(null);
   const readChunks = useMemo(() => driveRepository.createChunkReader(drive.id), [driveRepository, drive.id]);
   const closeSheet = (): void => setSheet(null);
-  const openShareLink = (): void => runWhenParked(() => setSheet('shareLink'));
+  const openShareLink = (): void => runIfParked(() => setSheet('shareLink'));
 
   return (
     <>

@@ -10,7 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { ErrorMessage } from '../../ui/ErrorMessage';
 import { FormField } from '../../ui/FormField';
-import { SAVE_FAILED_TOAST } from '../../ui/Toast';
+import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 
 type RenameForm = UseFormReturn<Pick<Drive, 'name'>>;
 
@@ -18,15 +18,13 @@ export function useRenameForm({ name }: Drive): RenameForm {
   return useForm({ defaultValues: { name }, resolver: valibotResolver(v.pick(driveSchema, ['name'])) });
 }
 
-export function RenameDriveForm({
-  driveId,
-  form,
-  onSaved,
-}: {
+interface RenameDriveFormProps {
   driveId: string;
   form: RenameForm;
   onSaved: () => void;
-}): ReactNode {
+}
+
+export function RenameDriveForm({ driveId, form, onSaved }: RenameDriveFormProps): ReactNode {
   const { driveRepository } = useRuntime();
   const { clock } = useServices();
   const rename = useMutation({
@@ -45,7 +43,7 @@ export function RenameDriveForm({
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      {rename.isError && <ErrorMessage message={SAVE_FAILED_TOAST.message} />}
+      {rename.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
       <Button label="Save" isLoading={rename.isPending} onPress={submitForm} />
     </>
   );

@@ -8,13 +8,12 @@ import { Card } from '../../ui/Card';
 import { Statistic } from '../../ui/Statistic';
 import { usePreference } from '../preferences/usePreference';
 
-function DriveStatisticRow({
-  drive,
-  statisticKeys,
-}: {
+interface DriveStatisticRowProps {
   drive: Drive;
   statisticKeys: DriveStatisticKey[];
-}): ReactNode {
+}
+
+function DriveStatisticRow({ drive, statisticKeys }: DriveStatisticRowProps): ReactNode {
   const units = usePreference('units');
   return (
     <View style={styles.row}>

@@ -29,15 +29,13 @@ interface DriveCardProps {
   onDelete?: () => void;
 }
 
-function DriveFlag({
-  icon,
-  color,
-  label,
-}: {
+interface DriveFlagProps {
   icon: LucideIcon;
   color: ColorToken;
   label: string;
-}): ReactNode {
+}
+
+function DriveFlag({ icon, color, label }: DriveFlagProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.flag}>

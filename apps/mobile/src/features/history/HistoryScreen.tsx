@@ -12,7 +12,7 @@ import { LoadingView } from '../../ui/LoadingView';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { StateView } from '../../ui/StateView';
-import { useAccount } from '../account/useAccount';
+import { useIsSignedIn } from '../account/useAccount';
 import { DriveActionSheet } from '../driveActions/DriveActionSheet';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
 import { StorageWarning } from '../storage/StorageWarning';
@@ -30,8 +30,8 @@ function selectVehicle(vehicleId: string | null): void {
 
 export function HistoryScreen(): ReactNode {
   const { syncEngine } = useRuntime();
-  const isSignedIn = useAccount().user !== null;
-  const runWhenParked = useParkedGuard();
+  const isSignedIn = useIsSignedIn();
+  const runIfParked = useParkedGuard();
   const vehicles = useVehicles().data ?? [];
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const [driveToDelete, setDriveToDelete] = useState<StoredDrive | null>(null);
@@ -70,7 +70,7 @@ export function HistoryScreen(): ReactNode {
           drives={drives.data}
           renderBadge={(drive) => <SyncBadge drive={drive} />}
           onOpenDrive={({ id }) => router.push(`/drives/${id}`)}
-          onDeleteDrive={(drive) => runWhenParked(() => setDriveToDelete(drive))}
+          onDeleteDrive={(drive) => runIfParked(() => setDriveToDelete(drive))}
           onEndReached={
             drives.hasNextPage && !drives.isFetching ? () => void drives.fetchNextPage() : undefined
           }

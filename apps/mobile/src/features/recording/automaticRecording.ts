@@ -13,7 +13,7 @@ interface Dependencies {
   telemetry: LiveTelemetry;
 }
 
-/** Starts at most one recording per engine run, so that a manual Stop holds until the next engine start. */
+/** Starts at most one recording per engine run, so it does not override the driver after Stop. */
 export function startAutomaticRecording({ preferences, recorder, telemetry }: Dependencies): void {
   let lastRunningTimeMs = -Infinity;
   let hasRecordedThisRun = false;

@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import type { WriteObserver } from './driveWriter';
 
 export interface RecorderState {
-  /** `waiting`: the drive completed after a long silence, and the next frame starts a new one. */
+  /** `waiting`: the inactivity timeout has completed the drive. Recording resumes when frames do. */
   status: 'idle' | 'recording' | 'waiting';
   driveId: string | null;
   /** `elapsedMs` and `sampleCount` change once a second. */

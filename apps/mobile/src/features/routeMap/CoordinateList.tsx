@@ -19,14 +19,16 @@ function formatPointTime({ sampleIndex }: RoutePoint): string {
   return formatDuration(getDurationMs(sampleIndex));
 }
 
+interface CoordinateExcerptProps {
+  route: Route;
+  onPress: () => void;
+}
+
 /** Evenly spaced points of `route`, beside the drawn route in the card. */
 export const CoordinateExcerpt = memo(function CoordinateExcerpt({
   route,
   onPress,
-}: {
-  route: Route;
-  onPress: () => void;
-}): ReactNode {
+}: CoordinateExcerptProps): ReactNode {
   const points = route.flat();
   const stride = Math.ceil(points.length / EXCERPT_POINT_COUNT);
   const textProps = { maxFontSizeMultiplier: EXCERPT_MAX_FONT_SCALE, numberOfLines: 1 };
@@ -55,13 +57,12 @@ export const CoordinateExcerpt = memo(function CoordinateExcerpt({
   );
 });
 
-export function CoordinateList({
-  route,
-  onSelectSample,
-}: {
+interface CoordinateListProps {
   route: Route;
   onSelectSample: (sampleIndex: number) => void;
-}): ReactNode {
+}
+
+export function CoordinateList({ route, onSelectSample }: CoordinateListProps): ReactNode {
   const points = useMemo(() => route.flat(), [route]);
   return (
     <Card style={styles.list}>

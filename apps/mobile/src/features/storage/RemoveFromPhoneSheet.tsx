@@ -6,13 +6,12 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { formatByteCount } from './formatByteCount';
 
-export function RemoveFromPhoneSheet({
-  drive,
-  onClose,
-}: {
+interface RemoveFromPhoneSheetProps {
   drive: StoredDrive;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function RemoveFromPhoneSheet({ drive, onClose }: RemoveFromPhoneSheetProps): ReactNode {
   const { driveRepository } = useRuntime();
   const removal = useMutation({
     mutationFn: () => driveRepository.removeLocalSamples(drive.id),

@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { Notice } from '../../ui/Notice';
 import { openSignIn } from '../account/accountNavigation';
-import { getActiveUserId } from '../account/accountSession';
-import { useAccount } from '../account/useAccount';
+import { useActiveUserId } from '../account/useAccount';
 
 /** Why a delete cannot be sent now. */
 interface Blocker {
@@ -19,7 +18,7 @@ interface Blocker {
 /** Says that deleted drives or vehicles are still online. It stays hidden while a delete is merely in transit. */
 export function PendingDeletesNotice(): ReactNode {
   const { syncEngine, syncRepository } = useRuntime();
-  const userId = getActiveUserId(useAccount());
+  const userId = useActiveUserId();
   const hasSyncError = useStore(syncEngine.store, ({ error }) => error !== null);
   const isUploading = useStore(syncEngine.store, ({ upload }) => upload !== null);
   const { data: deleteCount = 0 } = useQuery({

@@ -49,14 +49,14 @@ export function PullValuesTable({ slots, onToggle, lanes, cursorRpm }: PullValue
           label,
           text: formatChannelValue(channelKey, getCurveValue(curves[slotIndex] ?? [], cursorRpm), units),
         }));
-        const spokenParts = [
+        const labelParts = [
           `Pull ${slotIndex + 1}`,
           `${slot.drive.name} at ${timeText}`,
           ...cells.map(({ label, text }) => `${label} ${text}`),
         ];
         return (
           <View key={slotIndex} style={[styles.row, lanes.length > 0 && styles.separatedRow]}>
-            <View accessible aria-label={spokenParts.join(', ')} style={styles.values}>
+            <View accessible aria-label={labelParts.join(', ')} style={styles.values}>
               <SlotBadge slotIndex={slotIndex} />
               <View style={styles.name}>
                 <AppText variant="captionStrong" numberOfLines={1}>

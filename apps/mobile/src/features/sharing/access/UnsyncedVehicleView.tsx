@@ -38,7 +38,7 @@ export function UnsyncedVehicleView({ vehicle, userId }: UnsyncedVehicleViewProp
         icon={CloudOff}
         title="This vehicle belongs to another account"
         message="Sign in with that account to change who has access."
-        action={{ label: 'Open Account', onPress: openAccount }}
+        action={{ label: 'Open account', onPress: openAccount }}
       />
     );
   }
