@@ -47,6 +47,11 @@ export function getDisplayUnit(channelKey: ChannelKey, units: UnitPreferences): 
   return { label: unit, factor: 1, offset: 0, decimals };
 }
 
+/** Returns the unit to show after a labelled value, or '' when the channel's label already names it. */
+export function getUnitSuffix(channelKey: ChannelKey, units: UnitPreferences): string {
+  return channelKey === 'rpm' || channelKey === 'afr' ? '' : getDisplayUnit(channelKey, units).label;
+}
+
 export function toDisplayValue(channelKey: ChannelKey, value: number, units: UnitPreferences): number {
   const { factor, offset } = getDisplayUnit(channelKey, units);
   return value * factor + offset;

@@ -3,7 +3,7 @@ import { ALERT_RULES } from '@engine-telemetry/core/alerts/alertRules';
 import { CHANNELS } from '@engine-telemetry/core/telemetry/channels';
 import {
   formatChannelValue,
-  getDisplayUnit,
+  getUnitSuffix,
   type UnitPreferences,
 } from '@engine-telemetry/core/telemetry/units';
 
@@ -21,8 +21,6 @@ export const DEFAULT_TITLE = 'Engine Telemetry';
 
 /** Longer than a fuel or pit stop, because a Live Activity that has ended cannot restart in the background. */
 const AWAY_TIMEOUT_MS = 30 * 60_000;
-
-const CHANNELS_WITHOUT_UNIT: CompanionChannelKey[] = ['afr', 'rpm'];
 
 type GaugeReading = Pick<Gauge, 'value' | 'state'>;
 
@@ -52,7 +50,7 @@ function formatValue(
   return {
     label,
     text: formatChannelValue(key, value, units),
-    unit: CHANNELS_WITHOUT_UNIT.includes(key) ? '' : getDisplayUnit(key, units).label,
+    unit: getUnitSuffix(key, units),
     state: value === null ? 'absent' : state,
   };
 }

@@ -2,7 +2,7 @@ import { getRecordedChannels } from '@engine-telemetry/core/chart/chartChannels'
 import type { MinMaxOverview } from '@engine-telemetry/core/chart/minMaxOverview';
 import type { SampleLoader } from '@engine-telemetry/core/chart/sampleLoader';
 import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
-import { formatChannelValue, getDisplayUnit } from '@engine-telemetry/core/telemetry/units';
+import { formatChannelValue, getUnitSuffix } from '@engine-telemetry/core/telemetry/units';
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -19,8 +19,6 @@ import { useCursorSample } from './useCursorSample';
 import { ValueTile } from './ValueTile';
 
 const LOADING_TEXT = '…';
-/** The labels of these channels already name their unit. */
-const KEYS_WITHOUT_UNIT: readonly ChannelKey[] = ['rpm', 'afr'];
 
 interface ValuesPanelProps {
   overview: MinMaxOverview;
@@ -51,13 +49,13 @@ export function ValuesPanel({
     <>
       <View style={styles.tiles}>
         {visibleKeys.map((key) => {
-          const hasUnit = typeof values?.[key] === 'number' && !KEYS_WITHOUT_UNIT.includes(key);
+          const hasValue = typeof values?.[key] === 'number';
           return (
             <ValueTile
               key={key}
               channelKey={key}
               valueText={values === null ? LOADING_TEXT : formatChannelValue(key, values[key], units)}
-              unitText={hasUnit ? getDisplayUnit(key, units).label : ''}
+              unitText={hasValue ? getUnitSuffix(key, units) : ''}
               width={tileWidth}
               hasLane={laneKeys.includes(key)}
               onToggle={onToggleLane}
