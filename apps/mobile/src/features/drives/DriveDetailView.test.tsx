@@ -158,7 +158,7 @@ describe('highlights', () => {
     expect(screen.getByText(/Not checked.*coolant temperature/)).toBeOnTheScreen();
   });
 
-  it('unfolds a long list on request', async () => {
+  it('expands a long list on request', async () => {
     const { user } = await renderDriveDetail({
       rpm: createColumn(1_050, (index) => (index % 100 < 50 ? 900 : null)),
     });

@@ -27,9 +27,9 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { usePreference } from '../preferences/usePreference';
-import { FoldedRowGroup } from './FoldedRowGroup';
+import { CollapsibleRowGroup } from './CollapsibleRowGroup';
 
-const FOLDED_ROWS_PER_KIND = 3;
+const COLLAPSED_ROWS_PER_KIND = 3;
 
 const KIND_APPEARANCES: Record<HighlightKind, { icon: LucideIcon; pluralNoun: string }> = {
   alert: { icon: OctagonAlert, pluralNoun: 'alerts' },
@@ -86,7 +86,7 @@ export function HighlightsSection({ overview, onSelect, onComparePulls }: Highli
         </RowGroup>
       )}
       {overview.highlights.length > 0 && (
-        <FoldedRowGroup rowsByNoun={rowsByNoun} foldedRowCount={FOLDED_ROWS_PER_KIND} />
+        <CollapsibleRowGroup rowsByNoun={rowsByNoun} collapsedRowCount={COLLAPSED_ROWS_PER_KIND} />
       )}
       {notes.length > 0 && (
         <AppText variant="caption" color="textMuted">

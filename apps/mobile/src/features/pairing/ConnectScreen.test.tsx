@@ -22,7 +22,7 @@ describe('scanning', () => {
     expect(screen.getByRole('button', { name: /EMULOGGER/ })).toHaveTextContent(/Strong signal · −52 dBm/);
   });
 
-  it('keeps other devices folded', async () => {
+  it('keeps other devices collapsed', async () => {
     await renderFirstLaunch();
 
     expect(screen.getByRole('button', { name: 'Other Bluetooth devices (3)' })).toBeCollapsed();

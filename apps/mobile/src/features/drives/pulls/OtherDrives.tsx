@@ -11,7 +11,7 @@ import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { LoadingView } from '../../../ui/LoadingView';
 import { Sheet } from '../../../ui/Sheet';
-import { FoldedRowGroup } from '../FoldedRowGroup';
+import { CollapsibleRowGroup } from '../CollapsibleRowGroup';
 import { LoadErrorNotice } from '../LoadErrorNotice';
 import { PullList, type PullSelectionProps } from './PullList';
 import { useDrivePulls, useOtherDrives } from './pullQueries';
@@ -81,7 +81,7 @@ export function OtherDrives({ source, drive, slots, onToggle }: DrivePickerProps
 
   return (
     <>
-      <FoldedRowGroup rowsByNoun={{ drives: rows }} />
+      <CollapsibleRowGroup rowsByNoun={{ drives: rows }} />
       {openDrive !== null && (
         <DrivePullsSheet
           source={source}

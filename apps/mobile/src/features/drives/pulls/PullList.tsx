@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '../../../ui/ListRow';
 import { usePreference } from '../../preferences/usePreference';
-import { FoldedRowGroup } from '../FoldedRowGroup';
+import { CollapsibleRowGroup } from '../CollapsibleRowGroup';
 import { SlotBadge } from './SlotBadge';
 
 export interface PullSelectionProps {
@@ -34,5 +34,5 @@ export function PullList({
       />
     );
   });
-  return <FoldedRowGroup rowsByNoun={{ pulls: rows }} />;
+  return <CollapsibleRowGroup rowsByNoun={{ pulls: rows }} />;
 }

@@ -5,18 +5,21 @@ import { TextButton } from '../../ui/TextButton';
 
 const ROWS_PER_STEP = 30;
 
-interface FoldedRowGroupProps {
-  /** Lists of rows by the plural noun that names them: "pulls". Each list folds by itself. */
+interface CollapsibleRowGroupProps {
+  /** Lists of rows by the plural noun that names them: "pulls". Each list collapses independently. */
   rowsByNoun: Record<string, ReactNode[]>;
-  foldedRowCount?: number;
+  collapsedRowCount?: number;
 }
 
 /** A `RowGroup` that mounts only the first rows of each list, and more of them on request. */
-export function FoldedRowGroup({ rowsByNoun, foldedRowCount = 5 }: FoldedRowGroupProps): ReactNode {
+export function CollapsibleRowGroup({
+  rowsByNoun,
+  collapsedRowCount = 5,
+}: CollapsibleRowGroupProps): ReactNode {
   const [rowLimits, setRowLimits] = useState<Record<string, number>>({});
 
-  function foldRows(noun: string, rows: ReactNode[]): ReactNode[] {
-    const rowLimit = rowLimits[noun] ?? foldedRowCount;
+  function collapseRows(noun: string, rows: ReactNode[]): ReactNode[] {
+    const rowLimit = rowLimits[noun] ?? collapsedRowCount;
     const hiddenCount = rows.length - rowLimit;
     // The button would take the space of a single hidden row.
     if (hiddenCount <= 1) return rows;
@@ -31,5 +34,5 @@ export function FoldedRowGroup({ rowsByNoun, foldedRowCount = 5 }: FoldedRowGrou
     ];
   }
 
-  return <RowGroup>{Object.entries(rowsByNoun).map(([noun, rows]) => foldRows(noun, rows))}</RowGroup>;
+  return <RowGroup>{Object.entries(rowsByNoun).map(([noun, rows]) => collapseRows(noun, rows))}</RowGroup>;
 }
