@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
+import { LONG_VEHICLE_NAME } from '../support/longContent';
+import { overrideChannels, setSimulatorState, storePhoneVehicle } from '../support/phoneState';
 import { phoneTest as test } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
 
@@ -25,97 +28,64 @@ const LIVE_VALUES = {
 };
 /** A 360 dp Android phone in landscape, without its status and navigation bars. */
 const MIN_WINDOW_HEIGHT = 312;
-const TEN_TILES = [
-  'rpm',
-  'boost',
-  'oilTemp',
-  'oilPress',
-  'coolantTemp',
-  'afr',
-  'speed',
-  'iat',
-  'battery',
-  'tps',
-];
+const EIGHT_TILES = ['rpm', 'boost', 'oilTemp', 'oilPress', 'coolantTemp', 'afr', 'speed', 'iat'];
 
-function assignVehicle(phone, name) {
-  return phone.runInApp(async ({ runtime }, vehicleName) => {
-    const id = crypto.randomUUID();
-    await runtime.vehicleRepository.createVehicle({
-      id,
-      ownerId: null,
-      name: vehicleName,
-      make: null,
-      model: null,
-      year: null,
-      createdAt: Date.now(),
-    });
-    await runtime.interfaceRepository.assignVehicle(
-      runtime.connection.store.getState().rememberedInterface.id,
-      id,
-    );
-  }, name);
+async function assignVehicle(phone, name) {
+  const ids = { interfaceId: SERIAL_LOGGER.id, vehicleId: await storePhoneVehicle(phone, { name }) };
+  await phone.runInApp(
+    ({ runtime }, { interfaceId, vehicleId }) =>
+      runtime.interfaceRepository.assignVehicle(interfaceId, vehicleId),
+    ids,
+  );
 }
 
-test('dashboard', async ({ page, phone, captureScreen, hasLongContent }) => {
-  const overrideChannels = (values) =>
-    phone.runInApp(({ services }, overrides) => services.ecuSimulator.overrideChannels(overrides), values);
-  const setSendingFrames = (value) =>
-    phone.runInApp(
-      ({ services }, isSendingFrames) => services.ecuSimulator.store.setState({ isSendingFrames }),
-      value,
-    );
+test('dashboard', async ({ page, phone, captureState, hasLongContent }) => {
   const setTiles = (keys) =>
     phone.runInApp(({ runtime }, tileOrder) => runtime.preferences.updatePreferences({ tileOrder }), keys);
 
-  async function captureWithText(text, name) {
-    await expect(page.getByText(text).first()).toBeVisible();
-    await captureScreen(`dashboard-${name}`);
-  }
-
   await phone.launchApp();
-  await captureWithText('No interface connected', 'no-interface');
+  await captureState('dashboard-no-interface', 'No interface connected');
 
-  await setSendingFrames(false);
+  await setSimulatorState(phone, { isSendingFrames: false });
   await rememberInterface(phone);
-  await captureWithText('Connecting', 'connecting');
-  await captureWithText('No engine data', 'silent-interface');
+  await captureState('dashboard-connecting', 'Connecting');
+  await captureState('dashboard-silent-interface', 'No engine data');
 
-  await assignVehicle(phone, hasLongContent ? 'Nissan Silvia S15 Spec-R Aero track car!' : 'Silvia S15');
-  await overrideChannels(PEAK_VALUES);
-  await setSendingFrames(true);
+  await assignVehicle(phone, hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15');
+  await overrideChannels(phone, PEAK_VALUES);
+  await setSimulatorState(phone, { isSendingFrames: true });
   await expect(page.getByText(/^min /)).toBeVisible();
-  await overrideChannels(LIVE_VALUES);
-  await captureWithText('5840', 'live');
+  await overrideChannels(phone, LIVE_VALUES);
+  await captureState('dashboard-live', '5840');
 
   await page.getByRole('button', { name: /^RPM/ }).click();
-  await captureWithText('Parked only', 'parked-only');
+  await captureState('dashboard-parked-only', 'Parked only');
   await expect(page.getByText('Parked only')).toBeHidden();
 
   await page.getByRole('button', { name: 'Record', exact: true }).click();
-  await overrideChannels({ oilTemp: 122, coolantTemp: 101 });
+  await overrideChannels(phone, { oilTemp: 122, coolantTemp: 101 });
   await expect(page.getByRole('button', { name: /^Oil temp.*alert/ })).toBeVisible();
-  await captureWithText('Tap to silence', 'alert');
+  await captureState('dashboard-alert', 'Tap to silence');
 
-  await setSendingFrames(false);
-  await captureWithText('Lost', 'lost');
+  await setSimulatorState(phone, { isSendingFrames: false });
+  await captureState('dashboard-lost', 'Lost');
 
-  await overrideChannels({ ...LIVE_VALUES, faultFlags: 0b101 });
-  await setSendingFrames(true);
-  await captureWithText('Check engine', 'sensor-fault');
+  await overrideChannels(phone, { ...LIVE_VALUES, faultFlags: 0b101 });
+  await setSimulatorState(phone, { isSendingFrames: true });
+  await captureState('dashboard-sensor-fault', 'Check engine');
 
-  await overrideChannels({ faultFlags: 0 });
+  await overrideChannels(phone, { faultFlags: 0 });
   await expect(page.getByText('Check engine')).toBeHidden();
-  await setTiles(TEN_TILES);
-  await captureWithText('Throttle', 'ten-tiles');
+  await setTiles([...EIGHT_TILES, 'battery', 'tps']);
+  await captureState('dashboard-ten-tiles', 'Throttle');
   const viewport = page.viewportSize();
   await page.setViewportSize({ ...viewport, height: Math.max(viewport.height / 2, MIN_WINDOW_HEIGHT) });
-  await captureWithText('5840', 'short-window');
+  await captureState('dashboard-short-window', '5840');
   await page.setViewportSize(viewport);
   await setTiles(['speed', 'oilTemp', 'manifoldPressure']);
-  await captureWithText('Manifold pressure', 'three-tiles');
+  await captureState('dashboard-three-tiles', 'Manifold pressure');
 
-  await setTiles(TEN_TILES.slice(0, 8));
+  await setTiles(EIGHT_TILES);
   await phone.runInApp(({ services }) => services.bluetoothAdapter.setAdapterState('off'));
-  await captureWithText('Bluetooth is off', 'bluetooth-off');
+  await captureState('dashboard-bluetooth-off', 'Bluetooth is off');
 });

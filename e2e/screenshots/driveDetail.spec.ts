@@ -1,24 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
+import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from '../support/longContent';
 import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phoneDrives';
+import { storePhoneVehicle } from '../support/phoneState';
 import { phoneTest as test } from '../support/phoneTest';
-
-const LONG_DRIVE_NAME = 'Brands Hatch Indy, second afternoon laps';
-const LONG_VEHICLE_NAME = 'Nissan Silvia S15 Spec-R Aero, track car';
 
 /** Stores the eventful drive with a vehicle, and resolves with both ids. */
 async function storeVehicleDrive(phone, hasLongContent) {
-  const vehicleId = randomUUID();
-  await phone.runInApp(({ runtime }, vehicle) => runtime.vehicleRepository.createVehicle(vehicle), {
-    id: vehicleId,
+  const vehicleId = await storePhoneVehicle(phone, {
     name: hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15',
-    ownerId: null,
-    make: null,
-    model: null,
-    year: null,
-    createdAt: 0,
   });
   const name = hasLongContent ? LONG_DRIVE_NAME : EVENTFUL_DRIVE.name;
   return { vehicleId, driveId: await storePhoneDrive(phone, { ...EVENTFUL_DRIVE, name, vehicleId }) };

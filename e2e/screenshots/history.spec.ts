@@ -1,27 +1,11 @@
-import { expect, type Page } from '@playwright/test';
-
+import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from '../support/longContent';
 import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phoneDrives';
-import { phoneTest } from '../support/phoneTest';
+import { setOnline, storePhoneVehicle } from '../support/phoneState';
+import { phoneTest as test } from '../support/phoneTest';
 
 const HOUR_MS = 3_600_000;
-const LONG_DRIVE_NAME = 'Second qualifying run with the new turbo';
-const LONG_VEHICLE_NAME = 'Nissan Silvia S15 Spec-R Aero, drift car';
 const SILVIA_ID = '5b0c1f0e-6f0a-4a51-8f65-0d6c2f3f7a01';
 const MX5_ID = '5b0c1f0e-6f0a-4a51-8f65-0d6c2f3f7a02';
-
-const test = phoneTest.extend({
-  /** Waits for `text`, then saves the screenshot `name`. */
-  captureState: async ({ page, captureScreen }, provideFixture) => {
-    await provideFixture(async (name: string, text: string | RegExp) => {
-      await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-      await captureScreen(name);
-    });
-  },
-});
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function runSql(phone, sql: string) {
   return phone.runInApp(
@@ -32,20 +16,8 @@ function runSql(phone, sql: string) {
 }
 
 async function storeVehicles(phone, hasLongContent: boolean) {
-  const vehicles = [
-    { id: SILVIA_ID, name: hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15' },
-    { id: MX5_ID, name: 'MX-5 Turbo' },
-  ];
-  for (const vehicle of vehicles) {
-    await phone.runInApp(({ runtime }, fields) => runtime.vehicleRepository.createVehicle(fields), {
-      ...vehicle,
-      ownerId: null,
-      make: null,
-      model: null,
-      year: null,
-      createdAt: 0,
-    });
-  }
+  await storePhoneVehicle(phone, { id: SILVIA_ID, name: hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15' });
+  await storePhoneVehicle(phone, { id: MX5_ID, name: 'MX-5 Turbo' });
 }
 
 async function storeDrives(phone, hasLongContent: boolean, [trackCarId, roadCarId] = [null, null]) {
@@ -87,7 +59,7 @@ test('History', async ({ page, phone, hasLongContent, captureState }) => {
   await page.getByRole('radio', { name: 'MX-5 Turbo' }).click();
   await captureState('history-empty-filter', 'No drives with');
 
-  await pressButton(page, 'Show all drives');
+  await phone.pressButton('Show all drives');
   await storeDrives(phone, hasLongContent, [SILVIA_ID, MX5_ID]);
   await runSql(
     phone,
@@ -103,10 +75,10 @@ test('History', async ({ page, phone, hasLongContent, captureState }) => {
   await page.mouse.move(x + width - 128, y + 60, { steps: 9 });
   await captureState('history-swipe', 'Track session 2');
   await page.mouse.up();
-  await pressButton(page, 'Delete Track session 2');
+  await phone.pressButton('Delete Track session 2');
   await captureState('history-delete-synced', 'Its online copy');
 
-  await pressButton(page, 'Delete');
+  await phone.pressButton('Delete');
   await runSql(phone, 'UPDATE drives SET stored_byte_count = 410e6');
   await captureState('history-notices', 'Drives take up');
 
@@ -126,28 +98,28 @@ test('drive actions', async ({ page, phone, hasLongContent, captureState }) => {
   );
   await captureState('drive-interrupted', 'the app closed');
 
-  await pressButton(page, 'More actions');
+  await phone.pressButton('More actions');
   await captureState('drive-menu', 'This drive');
-  await pressButton(page, 'Rename');
+  await phone.pressButton('Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('');
-  await pressButton(page, 'Save');
+  await phone.pressButton('Save');
   await captureState('drive-rename-error', 'Enter a name.');
   await page.keyboard.press('Escape');
   await captureState('drive-rename-discard', 'Discard the new name?');
-  await pressButton(page, 'Discard');
+  await phone.pressButton('Discard');
 
-  await pressButton(page, 'Assign vehicle');
+  await phone.pressButton('Assign vehicle');
   await captureState('drive-assign-no-vehicles', 'Add your car first');
   await storeVehicles(phone, hasLongContent);
   await captureState('drive-assign-vehicle', 'MX-5 Turbo');
   await page.getByRole('radio', { name: 'MX-5 Turbo' }).click();
 
-  await pressButton(page, 'Delete drive');
+  await phone.pressButton('Delete drive');
   await captureState('drive-delete', 'Delete this drive?');
-  await pressButton(page, 'Cancel');
+  await phone.pressButton('Cancel');
 
   await phone.runInApp(({ services }) => services.fileExporter.setStorageFull(true));
-  await pressButton(page, 'Export CSV');
+  await phone.pressButton('Export CSV');
   await captureState('drive-export-error', "Couldn't export");
 
   await phone.runInApp(({ services }) => {
@@ -156,9 +128,9 @@ test('drive actions', async ({ page, phone, hasLongContent, captureState }) => {
     services.clock.yieldToEventLoop = () => new Promise((resolve) => yieldCount++ < 4 && resolve());
     services.fileExporter.setStorageFull(false);
   });
-  await pressButton(page, 'Share');
-  await pressButton(page, 'Export CSV');
-  await captureState('drive-export-progress', /Exporting… [1-9]/);
+  await phone.pressButton('Share');
+  await phone.pressButton('Export CSV');
+  await captureState('drive-export-progress', page.getByText(/Exporting… [1-9]/));
 
   await page.keyboard.press('Escape');
   await phone.openRoute('/drives/unknown');
@@ -168,12 +140,12 @@ test('drive actions', async ({ page, phone, hasLongContent, captureState }) => {
 test('route map', async ({ page, phone, captureState }) => {
   await phone.launchApp();
   await openPhoneDrive(phone, await storePhoneDrive(phone, EVENTFUL_DRIVE));
-  await pressButton(page, 'Enlarge route');
-  await captureState('route-full-screen', /^Route$/);
+  await phone.pressButton('Enlarge route');
+  await captureState('route-full-screen', page.getByText(/^Route$/));
 
-  await phone.runInApp(({ services }) => services.networkMonitor.setOnline(false));
+  await setOnline(phone, false);
   await captureState('route-coordinates', 'The map needs a connection');
-  await pressButton(page, 'Close route');
+  await phone.pressButton('Close route');
   await captureState('route-offline', 'Map unavailable');
 });
 
@@ -190,9 +162,9 @@ test('Storage', async ({ page, phone, hasLongContent, captureState }) => {
   await phone.runInApp(({ runtime }) => runtime.syncEngine.syncNow());
   await captureState('storage', '5 drives');
 
-  await pressButton(page, 'Remove Track session 2 from this phone');
+  await phone.pressButton('Remove Track session 2 from this phone');
   await captureState('storage-remove', 'Free up');
-  await pressButton(page, 'Cancel');
+  await phone.pressButton('Cancel');
 
   await runSql(phone, 'UPDATE drives SET stored_byte_count = stored_byte_count * 300');
   await captureState('storage-warning', 'more than 1 GB');
