@@ -18,7 +18,7 @@ interface CursorRouteCardProps {
 
 /** The route with a marker at the cursor's sample. A tap on the route moves the cursor. */
 export function CursorRouteCard({ detail, controller, loader, height }: CursorRouteCardProps): ReactNode {
-  const { coordinate } = useCursorSample(controller.positionStore, loader);
+  const { coordinate, cursorIndex } = useCursorSample(controller.positionStore, loader);
   if (detail.isRouteWithheld) {
     return (
       <RowGroup>
@@ -30,6 +30,7 @@ export function CursorRouteCard({ detail, controller, loader, height }: CursorRo
     <RouteCard
       route={detail.overview.route}
       markerCoordinate={coordinate}
+      cursorSampleIndex={cursorIndex}
       onSelectSample={controller.moveCursor}
       height={height}
     />

@@ -11,7 +11,8 @@ export interface RouteViewProps {
   route: Route;
   /** The position at the chart's cursor. */
   markerCoordinate: Coordinate | null;
-  cursorSampleIndex?: number;
+  /** Selects the lap where the route overlaps itself. */
+  cursorSampleIndex: number;
   onSelectSample: (sampleIndex: number) => void;
   isMapAvailable: boolean;
   onLoadError: () => void;
