@@ -1,11 +1,12 @@
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 import { router, useNavigation } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../../ui/AppText';
 import { createThemedStyles, useTheme } from '../../ui/theme';
 import { useShowToast } from '../../ui/Toast';
@@ -15,6 +16,9 @@ import { BAR_TEXT_PROPS, RecordingStatus } from './RecordingStatus';
 /** The button is white in one theme and black in the other, and this red has a contrast above 3 on both. */
 const SYMBOL_COLOR = '#F0352B';
 
+/** Record and Stop share one position, so the second press of a double tap would undo the first. */
+const MIN_PRESS_INTERVAL_MS = 700;
+
 /** Record and Stop. Both work while the car moves. */
 export function RecordBar({ isCompact = false }: { isCompact?: boolean }): ReactNode {
   const styles = useStyles();
@@ -22,9 +26,11 @@ export function RecordBar({ isCompact = false }: { isCompact?: boolean }): React
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { parkedLock, recorder } = useRuntime();
+  const { clock } = useServices();
   const isIdle = useStore(recorder.store, ({ status }) => status === 'idle');
   const hasWriteError = useStore(recorder.store, (state) => state.hasWriteError);
   const [isSaving, setIsSaving] = useState(false);
+  const lastPressTimeMs = useRef(-Infinity);
   const barStyle = [styles.bar, isCompact && styles.compactBar];
 
   async function stopRecording(): Promise<void> {
@@ -35,6 +41,14 @@ export function RecordBar({ isCompact = false }: { isCompact?: boolean }): React
     const canLeaveDashboard = navigation.isFocused() && !parkedLock.store.getState().isMoving;
     if (canLeaveDashboard) router.push(`/drives/${driveId}`);
     else showToast({ message: 'Drive saved', icon: CircleCheck });
+  }
+
+  function toggleRecording(): void {
+    const timeMs = clock.getMonotonicMs();
+    if (timeMs - lastPressTimeMs.current < MIN_PRESS_INTERVAL_MS) return;
+    lastPressTimeMs.current = timeMs;
+    if (isIdle) recorder.startRecording();
+    else void stopRecording();
   }
 
   if (isSaving) {
@@ -55,7 +69,7 @@ export function RecordBar({ isCompact = false }: { isCompact?: boolean }): React
       <Touchable
         hasHaptics
         hitSlop={LAYOUT.gap}
-        onPress={() => (isIdle ? recorder.startRecording() : void stopRecording())}
+        onPress={toggleRecording}
         style={[styles.centered, styles.button, !hasStatus && styles.fullButton]}
       >
         <View style={isIdle ? styles.recordSymbol : styles.stopSymbol} />

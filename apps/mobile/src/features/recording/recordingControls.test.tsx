@@ -26,6 +26,26 @@ it('stays on the dashboard after Stop while the car moves', async () => {
   expect(getPathname()).toBe('/');
 });
 
+it('keeps recording after a double tap on Record', async () => {
+  const { runtime, user, advanceTime } = await renderLiveApp();
+
+  await user.press(screen.getByRole('button', { name: 'Record' }));
+  await advanceTime(300);
+  await user.press(screen.getByRole('button', { name: 'Stop' }));
+
+  expect(runtime.recorder.store.getState().status).toBe('recording');
+});
+
+it('starts no new drive after a double tap on Stop', async () => {
+  const { runtime, user, advanceTime } = await pressRecord({ speed: 80 });
+
+  await user.press(screen.getByRole('button', { name: 'Stop' }));
+  await advanceTime(300);
+  await user.press(screen.getByRole('button', { name: 'Record' }));
+
+  expect(runtime.recorder.store.getState().status).toBe('idle');
+});
+
 it('tells the driver when the drive cannot be saved', async () => {
   const { runtime, advanceTime } = await pressRecord();
 
