@@ -8,9 +8,12 @@ import { downsampleSeries, expandOverview, type ChartPoint, type UniformSeries }
 import { buildLaneFrame, LANE_HEADER_HEIGHT, type LaneFrame } from './laneFrame';
 import { getOverviewBucketSize, type MinMaxOverview } from './minMaxOverview';
 import { isRangeLoaded, type SampleLoadState } from './sampleLoadState';
+import { getLineDensity, getTrendPoints } from './trend';
 import { containsTime, getSpanMs, type TimeRange } from './viewport';
 
 const PIXELS_PER_BUCKET = 2;
+/** A denser line merges into a block. */
+const MAX_READABLE_DENSITY = 0.2;
 
 export interface LaneChartInput {
   sampleCount: number;
@@ -29,6 +32,10 @@ export interface LaneChartInput {
 
 export interface Lane extends LaneFrame {
   points: ChartPoint[];
+  /** See `getLineDensity`. */
+  density: number;
+  /** The moving average of a lane whose `points` are too dense to read as a line, and otherwise null. */
+  trendPoints: ChartPoint[] | null;
   /** Each runs from the last point before a break in the line to the first point after it. */
   gaps: TimeRange[];
   /** The thresholds of the channel's alerts in this drive that lie within `scale`. */
@@ -96,11 +103,16 @@ export function buildLaneChart(input: LaneChartInput): LaneChart {
     const points = series === null ? [] : downsampleSeries(series, viewport, getBucketCount(width));
     const top = laneIndex * laneHeight;
     const frame = buildLaneFrame({ channelKey, points, top, height: laneHeight, headerHeight, units });
+    const density = getLineDensity(points, frame.scale, width);
+    const isDense = series !== null && density > MAX_READABLE_DENSITY;
     const channelEvents = input.alertEvents.filter(({ channel }) => channel === channelKey);
     const thresholds = new Set(channelEvents.map(({ threshold }) => threshold));
     return {
       ...frame,
+      label: isDense ? `${frame.label} trend` : frame.label,
       points,
+      density,
+      trendPoints: isDense ? getTrendPoints(series, viewport, getBucketCount(width)) : null,
       gaps: findGaps(points, viewport),
       thresholds: [...thresholds].filter((value) => value >= frame.scale.min && value <= frame.scale.max),
       alertEvents: channelEvents.filter(({ elapsedMs }) => containsTime(viewport, elapsedMs)),

@@ -4,8 +4,10 @@ import type { GraphicComponentOption } from 'echarts/components';
 import { METRIC_UNITS } from '../telemetry/units';
 import type { Theme } from '../theme/tokens';
 import { getDefaultLaneKeys } from './chartChannels';
+import type { ChartPoint } from './downsampling';
 import { buildLaneChart, type Lane, type LaneChart, type LaneChartInput } from './laneChart';
 import { getLaneY } from './laneFrame';
+import { getLineEnvelope } from './lineEnvelope';
 import {
   ABOVE_SERIES_Z,
   createBaseline,
@@ -17,15 +19,10 @@ import {
 } from './plotOption';
 import { getFractionAtTime, getFullViewport } from './viewport';
 
-/**
- * By the vertical distance that a line covers per pixel of width. A dense line is thinner and fainter, so that it
- * does not merge into a block. A canvas also rasterizes it much faster at a width of 1 and without an area.
- */
-const LINE_STYLES = [
-  { maxDensity: 3, width: 1.4, opacity: 1, hasArea: true },
-  { maxDensity: 10, width: 1, opacity: 0.9, hasArea: true },
-];
-const DENSEST_LINE_STYLE = { width: 1, opacity: 0.6, hasArea: false };
+const LINE_WIDTH = 1.4;
+/** A denser line has a width of 1, which keeps it legible and which a canvas rasterizes much faster. */
+const MAX_FULL_WIDTH_DENSITY = 0.09;
+const ENVELOPE_OUTLINE_STYLE = { width: 1, opacity: 0.5 };
 /** echarts skips a shorter line, which would hide a few samples between two gaps. */
 const MIN_SEGMENT_WIDTH = 1;
 const AREA_OPACITY = 0.1;
@@ -42,13 +39,13 @@ function getX({ viewport, width }: LaneChart, elapsedMs: number): number {
   return getFractionAtTime(viewport, elapsedMs) * width;
 }
 
-function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
+function getPixelPoints(chart: LaneChart, lane: Lane, points: ChartPoint[]): PixelPoint[] {
   const pixelPoints: PixelPoint[] = [];
   let segmentStartX: number | null = null;
-  lane.points.forEach((point, index) => {
+  points.forEach((point, index) => {
     const value = point[1];
-    const previousValue = lane.points[index - 1]?.[1];
-    const nextValue = lane.points[index + 1]?.[1];
+    const previousValue = points[index - 1]?.[1];
+    const nextValue = points[index + 1]?.[1];
     // A point inside a horizontal run adds nothing, and a temperature consists mostly of such runs.
     if (value === previousValue && value === nextValue) return;
     const x = getX(chart, point[0]);
@@ -63,25 +60,27 @@ function getPixelPoints(chart: LaneChart, lane: Lane): PixelPoint[] {
   return pixelPoints;
 }
 
-function getLineDensity(pixelPoints: PixelPoint[], width: number): number {
-  let verticalDistance = 0;
-  let previousY: number | null = null;
-  for (const point of pixelPoints) {
-    if (point[1] !== null && previousY !== null) verticalDistance += Math.abs(point[1] - previousY);
-    previousY = point[1];
+function createLaneSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption[] {
+  const { channelKey, points, trendPoints } = lane;
+  const pixelPoints = getPixelPoints(chart, lane, points);
+  const areaStyle = { color, opacity: AREA_OPACITY, origin: lane.plotBottom };
+  if (trendPoints === null) {
+    const width = lane.density > MAX_FULL_WIDTH_DENSITY ? 1 : LINE_WIDTH;
+    return [{ ...createLineSeries(channelKey, pixelPoints, { color, width }), areaStyle }];
   }
-  return verticalDistance / width;
-}
 
-function createLaneSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption {
-  const pixelPoints = getPixelPoints(chart, lane);
-  const density = getLineDensity(pixelPoints, chart.width);
-  const { width, opacity, hasArea } =
-    LINE_STYLES.find(({ maxDensity }) => density <= maxDensity) ?? DENSEST_LINE_STYLE;
-  return {
-    ...createLineSeries(lane.channelKey, pixelPoints, { color, width, opacity }),
-    areaStyle: hasArea ? { color, opacity: AREA_OPACITY, origin: lane.plotBottom } : undefined,
-  };
+  const outline = getLineEnvelope(pixelPoints);
+  return [
+    // The area of a closed outline is its inside.
+    {
+      ...createLineSeries(`${channelKey}Envelope`, outline, { color, ...ENVELOPE_OUTLINE_STYLE }),
+      areaStyle,
+    },
+    createLineSeries(`${channelKey}Trend`, getPixelPoints(chart, lane, trendPoints), {
+      color,
+      width: LINE_WIDTH,
+    }),
+  ];
 }
 
 function createGapBands(chart: LaneChart, lane: Lane, theme: Theme): GraphicComponentOption[] {
@@ -140,7 +139,7 @@ function createLaneGraphics(chart: LaneChart, lane: Lane, theme: Theme): Graphic
 export function buildLanesOption(chart: LaneChart, theme: Theme): PlotOption {
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) => createLaneSeries(chart, lane, theme.channelColors[lane.channelKey])),
+    chart.lanes.flatMap((lane) => createLaneSeries(chart, lane, theme.channelColors[lane.channelKey])),
     chart.lanes.flatMap((lane) => createLaneGraphics(chart, lane, theme)),
   );
 }
@@ -162,7 +161,9 @@ export function buildOverviewStripOption(
   const chart = { ...coarseChart, width: input.width };
   return createPlotOption(
     chart,
-    chart.lanes.map((lane) => createLaneSeries(chart, lane, theme.colors.textMuted)),
+    chart.lanes.flatMap((lane) =>
+      createLaneSeries(chart, { ...lane, trendPoints: null }, theme.colors.textMuted),
+    ),
     input.alertEvents.map(({ elapsedMs }) =>
       createAlertMarker(getX(chart, elapsedMs), ALERT_MARKER_RADIUS, theme),
     ),
