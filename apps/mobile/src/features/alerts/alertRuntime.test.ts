@@ -117,6 +117,24 @@ describe('the alarm', () => {
     expect(isAlarmPlaying(app)).toBe(false);
   });
 
+  it('resumes after the system has paused it', async () => {
+    const app = await startWithOilAlert();
+    app.services.alarmPlayer.store.setState({ isPlaying: false });
+
+    await app.sendValues({ oilTemp: 125 }, 3_000);
+
+    expect(isAlarmPlaying(app)).toBe(true);
+  });
+
+  it('does not resume after it was silenced', async () => {
+    const app = await startWithOilAlert();
+    app.runtime.alarm.silenceAlarm();
+
+    await app.sendValues({ oilTemp: 125 }, 10_000);
+
+    expect(isAlarmPlaying(app)).toBe(false);
+  });
+
   it('plays again for another alert after it was silenced', async () => {
     const app = await startWithOilAlert();
     app.runtime.alarm.silenceAlarm();
