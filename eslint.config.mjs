@@ -124,6 +124,11 @@ export default defineConfig(
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'src/ targets iOS and Android only.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'React Native renders a string only inside a Text component.',
+        },
       ],
     },
   },

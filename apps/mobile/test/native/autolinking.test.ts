@@ -12,3 +12,11 @@ it.each([
 
   expect(NATIVE_LIBRARIES.filter((name) => linkedNames.includes(name))).toEqual(EXPECTED_LIBRARIES[platform]);
 });
+
+it.each(['apple', 'android'])('links the modules that the dev entry point needs on %s', async (platform) => {
+  const { modules } = await runAutolinking('resolve', platform);
+
+  expect(modules.map(({ packageName }) => packageName)).toEqual(
+    expect.arrayContaining(['expo-dev-launcher', 'expo-document-picker']),
+  );
+});
