@@ -25,10 +25,10 @@ const REQUEST_NAMES = [
 /** Returns the exports of react-native-ble-manager, plus `nativeEvents` to emit with and `resetMock`. */
 export function createBleManagerMock() {
   const nativeEvents = new EventEmitter();
-  const bleManager = {};
+  const bleManager: Record<string, unknown> = {};
 
   for (const eventName of EVENT_NAMES) {
-    bleManager[eventName] = (listener) => {
+    bleManager[eventName] = (listener: (event: unknown) => void) => {
       nativeEvents.on(eventName, listener);
       return { remove: () => nativeEvents.off(eventName, listener) };
     };
@@ -37,7 +37,7 @@ export function createBleManagerMock() {
   function resetMock() {
     nativeEvents.removeAllListeners();
     for (const requestName of REQUEST_NAMES) bleManager[requestName] = jest.fn().mockResolvedValue(undefined);
-    bleManager.checkState.mockResolvedValue('on');
+    bleManager.checkState = jest.fn().mockResolvedValue('on');
   }
 
   return { __esModule: true, default: bleManager, BleScanMode: { LowLatency: 2 }, nativeEvents, resetMock };

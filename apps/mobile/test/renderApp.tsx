@@ -5,15 +5,22 @@ import { renderRouter } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
 import { AppProviders } from '../src/runtime/AppProviders';
-import { startTestRuntime } from './startTestRuntime';
+import { startTestRuntime, type RuntimeOptions, type TestApp } from './startTestRuntime';
 
 // expo-router's testing library installs a Reanimated mock that lacks functions which the tile editor needs.
 jest.dontMock('react-native-reanimated');
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 
-/** Renders the real routes at `url`. `prepare({ services, runtime })` runs before the first render. */
-export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOptions } = {}) {
+export interface RenderOptions extends RuntimeOptions {
+  url?: string;
+  /** Runs before the first render. */
+  prepare?: (app: TestApp) => unknown;
+  onCommit?: () => void;
+}
+
+/** Renders the real routes at `url`. */
+export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOptions }: RenderOptions = {}) {
   const { services, runtime } = await startTestRuntime(runtimeOptions);
   await prepare?.({ services, runtime });
 
@@ -29,7 +36,7 @@ export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOption
   });
 
   /** Advances the app's clock, then delivers the query results that are waiting on a jest timer. */
-  async function advanceTime(durationMs) {
+  async function advanceTime(durationMs: number) {
     await act(async () => {
       await services.clock.advanceTime(durationMs);
       await jest.advanceTimersByTimeAsync(1);
@@ -44,7 +51,7 @@ export async function renderApp({ url = '/', prepare, onCommit, ...runtimeOption
   /** Presses the last button named `name`, which is the one in a sheet when a sheet is open. */
   async function pressButton(name: string | RegExp) {
     const buttons = await screen.findAllByRole('button', { name });
-    await user.press(buttons.at(-1));
+    await user.press(buttons.at(-1)!);
     await advanceTime(0);
   }
 

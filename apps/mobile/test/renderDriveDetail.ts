@@ -2,11 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { toChunks, type Columns } from '../../../packages/core/test/sampleColumns';
-import { renderApp } from './renderApp';
-import { storeDrive } from './storeDrive';
+import { renderApp, type RenderOptions } from './renderApp';
+import { storeDrive, type DriveOptions } from './storeDrive';
 
 /** Stores a drive with `columns` and opens its route. `prepare(app)` runs in between. */
-export async function renderDriveDetail(columns: Columns, { prepare, preferences, ...driveOptions } = {}) {
+export async function renderDriveDetail(
+  columns: Columns,
+  {
+    prepare,
+    preferences,
+    ...driveOptions
+  }: DriveOptions & Pick<RenderOptions, 'prepare' | 'preferences'> = {},
+) {
   const app = await renderApp({ url: '/settings/about', preferences });
   const driveId = await act(() =>
     storeDrive(app.runtime.database, { chunks: toChunks(columns), ...driveOptions }),

@@ -4,10 +4,17 @@ import { createNodeServices } from '../dev/nodeServices';
 import { renderApp } from './renderApp';
 import { createSyncActions } from './syncActions';
 import { OWNER_CREDENTIALS } from './syncData';
+import type { SyncPhone } from './syncPhone';
 import { observeSyncRequests } from './syncRequests';
 
+interface SyncAppOptions {
+  url: string;
+  isSignedIn?: boolean;
+  prepare?: (phone: SyncPhone) => unknown;
+}
+
 /** Renders the real routes against a fake server that has the owner's account. `prepare(phone)` runs first. */
-export async function renderSyncApp({ url, isSignedIn = true, prepare }) {
+export async function renderSyncApp({ url, isSignedIn = true, prepare }: SyncAppOptions) {
   const services = createNodeServices();
   services.fakeServer.createAccount(OWNER_CREDENTIALS);
   const requests = observeSyncRequests(services);

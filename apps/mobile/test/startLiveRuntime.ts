@@ -1,14 +1,18 @@
+import type { ChannelOverrides, EcuSimulator } from '../dev/simulator/ecuSimulator';
 import { connectSimulator } from './connectSimulator';
-import { startTestRuntime } from './startTestRuntime';
+import { startTestRuntime, type RuntimeOptions } from './startTestRuntime';
 
-export function createFrameControls(ecuSimulator, advanceTime) {
+export function createFrameControls(
+  ecuSimulator: EcuSimulator,
+  advanceTime: (durationMs: number) => Promise<void>,
+) {
   return {
-    async sendValues(values, durationMs) {
+    async sendValues(values: ChannelOverrides, durationMs: number) {
       ecuSimulator.store.setState({ isSendingFrames: true });
       ecuSimulator.overrideChannels(values);
       await advanceTime(durationMs);
     },
-    async stopFrames(durationMs) {
+    async stopFrames(durationMs: number) {
       ecuSimulator.store.setState({ isSendingFrames: false });
       await advanceTime(durationMs);
     },
@@ -16,7 +20,10 @@ export function createFrameControls(ecuSimulator, advanceTime) {
 }
 
 /** Starts the runtime without a screen, Live on the simulator with `channelOverrides`. */
-export async function startLiveRuntime({ channelOverrides, ...runtimeOptions } = {}) {
+export async function startLiveRuntime({
+  channelOverrides,
+  ...runtimeOptions
+}: RuntimeOptions & { channelOverrides?: ChannelOverrides } = {}) {
   const app = await startTestRuntime(runtimeOptions);
   await connectSimulator(app, channelOverrides);
   return { ...app, ...createFrameControls(app.services.ecuSimulator, app.services.clock.advanceTime) };

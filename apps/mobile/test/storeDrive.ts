@@ -10,7 +10,7 @@ import type { Database } from '../src/database/database';
 import { writeChunk, writeOverview } from '../src/database/driveContents';
 import type { SqlValue } from '../src/services/sqlDatabase';
 
-interface DriveOptions {
+export interface DriveOptions {
   name?: string;
   startedAt?: number;
   chunks?: SampleChunk[];

@@ -1,5 +1,8 @@
+import type { StoredVehicle } from '../src/database/vehicleRepository';
+import type { TestApp } from './startTestRuntime';
+
 /** Stores a vehicle without an owner, and resolves with its id. */
-export async function storeVehicle({ services, runtime }, fields = {}) {
+export async function storeVehicle({ services, runtime }: TestApp, fields: Partial<StoredVehicle> = {}) {
   const vehicle = {
     id: services.createUuid(),
     ownerId: null,

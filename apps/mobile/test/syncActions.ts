@@ -1,11 +1,10 @@
-import type { NodeServices } from '../dev/nodeServices';
-import type { AppRuntime } from '../src/runtime/appRuntime';
-import { storeDrive } from './storeDrive';
+import type { TestApp } from './startTestRuntime';
+import { storeDrive, type DriveOptions } from './storeDrive';
 import { storeVehicle } from './storeVehicle';
 import { OWNER_CREDENTIALS, THREE_CHUNKS } from './syncData';
 
 /** The steps of a sync test on one running phone. */
-export function createSyncActions({ services, runtime }: { services: NodeServices; runtime: AppRuntime }) {
+export function createSyncActions({ services, runtime }: TestApp) {
   const { accountSession, database, driveRepository, syncEngine, vehicleRepository } = runtime;
   const getOwnerId = () => accountSession.store.getState().user?.id ?? null;
 
@@ -32,7 +31,7 @@ export function createSyncActions({ services, runtime }: { services: NodeService
       await waitForSync();
     },
     /** Stores an ended drive of the signed-in account, as the recorder does. */
-    storeDrive: ({ row, ...options }: Parameters<typeof storeDrive>[1] = {}) =>
+    storeDrive: ({ row, ...options }: DriveOptions = {}) =>
       storeDrive(database, { chunks: THREE_CHUNKS, ...options, row: { owner_id: getOwnerId(), ...row } }),
     storeVehicle: (name = 'Silvia S15') =>
       storeVehicle({ services, runtime }, { name, ownerId: getOwnerId() }),
@@ -51,7 +50,7 @@ export function createSyncActions({ services, runtime }: { services: NodeService
     readLocalChunks: (driveId: string, chunkCount = THREE_CHUNKS.length) =>
       driveRepository.createChunkReader(driveId)(0, chunkCount),
     downloadDrive: async (driveId: string) =>
-      runtime.driveDownloader.downloadDrive(await driveRepository.findDrive(driveId)),
+      runtime.driveDownloader.downloadDrive((await driveRepository.findDrive(driveId))!),
     getServerSnapshot: () => accountSession.sendAuthenticated(services.syncApi.getSnapshot),
     readServerChunks: (driveId: string) =>
       accountSession.sendAuthenticated((token) =>

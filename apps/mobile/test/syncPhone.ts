@@ -25,6 +25,8 @@ export async function startSyncPhone(
   return { ...app, ...actions, requests };
 }
 
+export type SyncPhone = Awaited<ReturnType<typeof startSyncPhone>>;
+
 export async function startSignedInPhone(server: ServerClients, credentials = OWNER_CREDENTIALS) {
   const phone = await startSyncPhone(server);
   await phone.signIn(credentials);

@@ -15,8 +15,13 @@ export const OIL_ALERT = {
   gauges: { oilTemp: { value: 122, state: 'alert' } },
 };
 
+type SnapshotInput = Parameters<typeof buildSnapshot>[0];
+type SnapshotOverrides = Partial<Omit<SnapshotInput, 'gauges'>> & {
+  gauges?: Partial<SnapshotInput['gauges']>;
+};
+
 /** Builds the snapshot of a Silvia under boost. The argument overrides the input of `buildSnapshot`. */
-export function createSnapshot({ gauges = {}, ...overrides } = {}) {
+export function createSnapshot({ gauges = {}, ...overrides }: SnapshotOverrides = {}) {
   return buildSnapshot({
     capturedAt: CAPTURED_AT,
     isLive: true,

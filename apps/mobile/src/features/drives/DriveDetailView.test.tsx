@@ -52,7 +52,7 @@ describe('values panel', () => {
 
     await user.press(screen.getByRole('switch', { name: /Oil temp/, checked: true }));
 
-    expect(screen.queryByRole('img', { name: /Oil temp chart/ })).toBeNull();
+    expect(screen.queryByRole('img', { name: /Oil temp chart/ })).not.toBeOnTheScreen();
   });
 
   it('adds a lane from More channels', async () => {
