@@ -1,7 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
-import { sql } from 'kysely';
 
 import { addAuthRoutes } from './auth/authRoutes';
 import { resumeSession } from './auth/sessionQueries';
@@ -10,7 +9,8 @@ import type { Dependencies } from './dependencies';
 import { addDriveRoutes } from './drives/driveRoutes';
 import { MINUTE_MS } from './durations';
 import { addGrantRoutes } from './grants/grantRoutes';
-import { drainConnectionsOnClose } from './http/drainConnections';
+import { addHealthRoute } from './health/healthRoute';
+import { drainRequestsOnClose } from './http/drainRequests';
 import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/httpErrors';
 import { registerJsonBodyParser } from './http/jsonBody';
@@ -37,12 +37,13 @@ export async function createApp({ logStream, ...dependencies }: AppOptions): Pro
     trustProxy: config.trustedProxies ?? false,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: MINUTE_MS,
+    forceCloseConnections: true,
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
-  drainConnectionsOnClose(app);
+  drainRequestsOnClose(app);
 
   await registerSecurityHeaders(app, config);
   await app.register(fastifyCookie);
@@ -62,16 +63,7 @@ export async function createApp({ logStream, ...dependencies }: AppOptions): Pro
   addGrantRoutes(router, dependencies);
   addShareLinkRoutes(router, dependencies);
   await registerPageRoutes(app, dependencies, findRequestUser);
-
-  app.get('/health', { logLevel: 'warn' }, async (request, reply) => {
-    try {
-      await sql`SELECT 1`.execute(database);
-      return { status: 'ok' };
-    } catch (error) {
-      request.log.error({ err: error }, 'Health check failed');
-      return reply.status(503).send({ status: 'unavailable' });
-    }
-  });
+  addHealthRoute(app, dependencies);
 
   return app;
 }

@@ -9,8 +9,8 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { HOUR_MS } from './durations';
 import { createSmtpMailer } from './mail/smtpMailer';
 
-/** After this time no client still waits for its response. */
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+/** Equals Fastify's hook timeout, after which `app.close()` ends the requests in progress. */
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 async function runServer(): Promise<void> {
   const config = readProductionConfig(process.env);

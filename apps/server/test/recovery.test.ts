@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import { driveEndpoints } from '@engine-telemetry/core/api/driveEndpoints';
 import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 import { Client } from 'pg';
@@ -88,9 +91,19 @@ describe('the production process', () => {
     await waitForBlockedQueries(server.database, 1);
 
     const exitCode = serverProcess.stop('SIGTERM');
+    await serverProcess.waitForLogLine(/Shutting down/);
     await unlockVehicles();
 
     expect(await vehicle).toMatchObject({ name: 'MX-5' });
     expect(await exitCode).toBe(0);
+  });
+
+  it('exits with code 0 on SIGTERM although a connection has sent no request', async () => {
+    const { hostname, port } = new URL(serverProcess.url);
+    await once(connect(Number(port), hostname), 'connect');
+    // Connections are accepted in order, so the server now holds the first one.
+    await supertest(serverProcess.url).get('/health');
+
+    expect(await serverProcess.stop('SIGTERM')).toBe(0);
   });
 });

@@ -9,6 +9,8 @@ const MAIN_PATH = path.join(__dirname, '../src/main.ts');
 
 export interface ServerProcess {
   url: string;
+  /** Resolves with the match in the next log line that has one. */
+  waitForLogLine: (pattern: RegExp) => Promise<string>;
   /** Sends `signal` and resolves with the exit code, which is null after SIGKILL. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
@@ -29,19 +31,21 @@ export async function startServerProcess(databaseUrl: string): Promise<ServerPro
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exitEvent = once(child, 'exit');
+  const logLines = createInterface(child.stdout);
 
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      const address = /Server listening at ([^"]+)/.exec(line)?.[1];
-      if (address !== undefined) resolve(address);
+  function waitForLogLine(pattern: RegExp): Promise<string> {
+    return new Promise((resolve, reject) => {
+      logLines.on('line', (line) => {
+        const match = pattern.exec(line);
+        if (match !== null) resolve(match[0]);
+      });
+      logLines.once('close', () => reject(new Error(`The server exited before logging ${pattern}`)));
     });
-    child.once('exit', (exitCode) =>
-      reject(new Error(`The server exited with code ${exitCode} before listening`)),
-    );
-  });
+  }
 
   return {
-    url,
+    url: await waitForLogLine(/(?<=Server listening at )[^"]+/),
+    waitForLogLine,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exitEvent;

@@ -75,7 +75,7 @@ export async function startTestServer(environment: Record<string, string> = {}):
       return createTestAccount(apiClient, session);
     },
     async close() {
-      // A browser opens spare connections, which would delay closing until they time out.
+      // A test can end while its browser still has a request in progress.
       app.server.closeAllConnections();
       await app.close();
       await database.destroy();
