@@ -1,13 +1,11 @@
 /** Fails within seconds, with the fix, when the test suite would otherwise fail after minutes. */
-import {
-  createDatabaseIfMissing,
-  getDevelopmentDatabaseUrl,
-} from '../apps/server/dev/databaseAdministration';
+import { dropDatabase } from '../apps/server/dev/databaseAdministration';
+import { createTemporaryDatabase } from '../apps/server/test/temporaryDatabase';
 import { findChromium } from './findChromium';
 
 async function checkPrerequisites(): Promise<void> {
   findChromium();
-  await createDatabaseIfMissing(getDevelopmentDatabaseUrl());
+  await dropDatabase(await createTemporaryDatabase());
 }
 
 checkPrerequisites().catch((error: Error) => {

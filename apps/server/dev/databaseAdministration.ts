@@ -1,9 +1,12 @@
 import { Client, escapeIdentifier } from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/engine_telemetry';
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function getDevelopmentDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  const databaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  if (URL.canParse(databaseUrl)) return databaseUrl;
+  throw new Error(`DATABASE_URL must be a URL like ${DEFAULT_DATABASE_URL}`);
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -18,7 +21,10 @@ async function runMaintenance(
   callback: (client: Client, databaseName: string) => Promise<unknown>,
 ): Promise<void> {
   const { host, username, pathname } = new URL(databaseUrl);
-  const client = new Client({ connectionString: replaceDatabaseName(databaseUrl, 'postgres') });
+  const client = new Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await client.connect();
     await callback(client, decodeURIComponent(pathname.slice(1)));
