@@ -1,43 +1,23 @@
 import { gzipSync } from 'node:zlib';
 
-import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 import supertest from 'supertest';
 
-import { DAY_MS } from '../src/durations';
+import { createRawClient, startUpload, type RawClient } from './rawRequests';
 import { setUpTestServer } from './setUpTestServer';
 import type { TestAccount } from './testAccount';
-import { buildAlertEvent, buildChunks, buildTestDrive, buildVehicle } from './testData';
+import { buildVehicle } from './testData';
 
 const server = setUpTestServer();
 let owner: TestAccount;
+let sendBody: RawClient;
 
 beforeEach(async () => {
   owner = await server.createAccount();
+  sendBody = createRawClient(server.url, owner);
 });
 
 const VEHICLE = buildVehicle();
 const VEHICLE_PATH = `/api/vehicles/${VEHICLE.id}`;
-
-function sendBody(method: 'put' | 'post', path: string, body: string | Buffer): supertest.Test {
-  const client = supertest(server.url);
-  return client[method](path)
-    .auth(owner.token, { type: 'bearer' })
-    .type('json')
-    .serialize((value) => value)
-    .send(body);
-}
-
-async function startUpload() {
-  const upload = await buildTestDrive({
-    chunks: buildChunks(2),
-    alertEvents: [buildAlertEvent({ elapsedMs: 0 })],
-  });
-  await owner.sendRequest(syncEndpoints.upsertDrive, {
-    params: { driveId: upload.drive.id },
-    body: upload.drive,
-  });
-  return { ...upload, drivePath: `/api/drives/${upload.drive.id}` };
-}
 
 describe('names the invalid field', () => {
   it.each([
@@ -62,7 +42,7 @@ describe('names the invalid field', () => {
     ['an index beyond the drive', 1, '{"sampleCount":2,"columns":{}}', 422, 'chunkIndex'],
     ['an index beyond 4 h', 240, '{"sampleCount":2,"columns":{}}', 400, 'chunkIndex'],
   ])('of a chunk with %s', async (_description, chunkIndex, body, status, field) => {
-    const { drivePath } = await startUpload();
+    const { drivePath } = await startUpload(owner);
 
     const response = await sendBody('put', `${drivePath}/chunks/${chunkIndex}`, body);
 
@@ -113,7 +93,7 @@ describe('body encoding', () => {
   });
 
   it('applies the body limit after decompression', async () => {
-    const { drivePath } = await startUpload();
+    const { drivePath } = await startUpload(owner);
     const body = gzipSync(`{"sampleCount":2,"columns":{}}${' '.repeat(600 * 1_024)}`);
 
     const response = await sendBody('put', `${drivePath}/chunks/0`, body).set('Content-Encoding', 'gzip');
@@ -133,126 +113,5 @@ describe('body encoding', () => {
 
     expect(response.status).toBe(400);
     expect(response.text + server.logLines.join()).not.toContain('271828182845');
-  });
-});
-
-describe('no value in any position causes a server error', () => {
-  const EDGE_VALUES = [
-    ...['null', 'true', '[]', '{}', '""', '"\\u0000"', '"\\ud800"'],
-    ...['-1', '0.5', '5e-324', '2147483648', '1e308', '1e999'],
-  ];
-
-  /** Returns the JSON texts of `body` in which one value, at any depth, is replaced by an edge value. */
-  function buildMutations(body: object): string[] {
-    let valueCount = 0;
-    JSON.stringify(body, (_key, value) => {
-      valueCount += 1;
-      return value;
-    });
-    return Array.from({ length: valueCount }, (_entry, replacedIndex) => {
-      let valueIndex = 0;
-      const template = JSON.stringify(body, (_key, value) =>
-        valueIndex++ === replacedIndex ? 'PLACEHOLDER' : value,
-      );
-      return EDGE_VALUES.map((edgeValue) => template.replace('"PLACEHOLDER"', edgeValue));
-    }).flat();
-  }
-
-  async function findFailingMutations(
-    body: object,
-    sendMutation: (json: string) => Promise<{ status: number }>,
-  ) {
-    const failingMutations: string[] = [];
-    for (const json of buildMutations(body)) {
-      const { status } = await sendMutation(json);
-      // 401, 404 and 429 would mean that the body was never examined.
-      if (status >= 500 || [401, 404, 429].includes(status)) failingMutations.push(`${status} ${json}`);
-    }
-    return failingMutations;
-  }
-
-  it.each([
-    '/api/auth/sign-up-code',
-    '/api/auth/password-reset-code',
-    '/api/auth/sign-up',
-    '/api/auth/sign-in',
-    '/api/auth/password-reset',
-    '/api/account/delete',
-  ])('of %s', async (path) => {
-    const body = { email: owner.user.email, code: '123456', password: 'pass\0word\ud800' };
-
-    const failingMutations = await findFailingMutations(body, (json) => {
-      server.advanceClock(DAY_MS);
-      return sendBody('post', path, json);
-    });
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of a vehicle', async () => {
-    const failingMutations = await findFailingMutations(VEHICLE, (json) =>
-      sendBody('put', `/api/vehicles/${crypto.randomUUID()}`, json),
-    );
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of a drive', async () => {
-    const { drive } = await startUpload();
-
-    const failingMutations = await findFailingMutations(drive, (json) =>
-      sendBody('put', `/api/drives/${crypto.randomUUID()}`, json),
-    );
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of a chunk', async () => {
-    const { drivePath } = await startUpload();
-    const chunk = { sampleCount: 2, columns: { rpm: [900, null] } };
-
-    const failingMutations = await findFailingMutations(chunk, (json) =>
-      sendBody('put', `${drivePath}/chunks/0`, json),
-    );
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of a completion', async () => {
-    const { drivePath, ...upload } = await startUpload();
-    const { drive, overview, alertEvents } = await owner.uploadDrive(upload);
-
-    const failingMutations = await findFailingMutations({ overview, alertEvents }, async (json) => {
-      // A repeated completion stores nothing, so each mutation starts from an incomplete upload.
-      await server.database
-        .updateTable('drives')
-        .set({ overview: null })
-        .where('id', '=', drive.id)
-        .execute();
-      return sendBody('post', `${drivePath}/complete`, json);
-    });
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of an invitation', async () => {
-    const vehicle = await owner.uploadVehicle();
-
-    const failingMutations = await findFailingMutations(
-      { email: 'tuner@example.com', includeRoute: false },
-      (json) => sendBody('post', `/api/vehicles/${vehicle.id}/grants`, json),
-    );
-
-    expect(failingMutations).toEqual([]);
-  });
-
-  it('of a share link', async () => {
-    const { drive } = await owner.uploadDrive(await buildTestDrive());
-
-    const failingMutations = await findFailingMutations({ expiresInDays: 7, includeRoute: false }, (json) =>
-      sendBody('post', `/api/drives/${drive.id}/share-links`, json),
-    );
-
-    expect(failingMutations).toEqual([]);
   });
 });

@@ -53,14 +53,14 @@ export async function getDriveAccess(
 }
 
 /** Throws a 404 error unless `ownerId` owns the drive. */
-export function getUploadState(
+export function getOwnedDrive(
   database: Database,
   ownerId: string,
   driveId: string,
-): Promise<{ sampleCount: number; isUploadComplete: boolean }> {
+): Promise<{ id: string; sampleCount: number; isUploadComplete: boolean }> {
   return database
     .selectFrom('drives')
-    .select(['sampleCount', 'isUploadComplete'])
+    .select(['id', 'sampleCount', 'isUploadComplete'])
     .where('id', '=', driveId)
     .where('ownerId', '=', ownerId)
     .executeTakeFirstOrThrow(createNotFoundError);

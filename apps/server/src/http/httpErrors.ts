@@ -11,3 +11,8 @@ export function createNotFoundError(): ApiError {
 export function createUnauthenticatedError(): ApiError {
   return new ApiError({ status: 401, message: 'Your sign-in has expired. Sign in again.' });
 }
+
+/** Returns the message for an invalid value that no form field holds. */
+export function formatRefusal(field: string, requirement: string): string {
+  return `The server refused ${field}: ${requirement}.`;
+}

@@ -1,4 +1,7 @@
-/** Parses plain and gzipped JSON bodies. A route's body limit applies both before and after decompression. */
+/**
+ * Parses plain and gzipped JSON bodies. A route's body limit applies both before and after decompression.
+ * `@fastify/compress` would discard the compressed bytes, which `putChunk` stores, and its streams slow uploads.
+ */
 import { gunzipSync } from 'node:zlib';
 
 import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';

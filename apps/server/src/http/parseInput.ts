@@ -3,7 +3,7 @@ import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 import type { RequestPart } from '@engine-telemetry/core/api/endpoint';
 import * as v from 'valibot';
 
-import { createNotFoundError } from './httpErrors';
+import { createNotFoundError, formatRefusal } from './httpErrors';
 
 type Issue = v.BaseIssue<unknown>;
 
@@ -30,6 +30,6 @@ export function parseInput(schema: v.GenericSchema, input: unknown, part: Reques
   const field = getFieldPath(issue) ?? part;
   // The rules of form fields declare a whole sentence, which clients show beside the field.
   const isSentence = issue.message.endsWith('.');
-  const message = isSentence ? issue.message : `The server refused ${field}: ${issue.message}.`;
+  const message = isSentence ? issue.message : formatRefusal(field, issue.message);
   throw new ApiError({ status: 400, message, field });
 }

@@ -2,18 +2,18 @@ import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
 
 import type { Dependencies } from '../dependencies';
-import { getUploadState } from '../drives/driveAccess';
+import { getOwnedDrive } from '../drives/driveAccess';
 import type { Router } from '../http/router';
 import { insertShareLink, listActiveShareLinks, revokeShareLink } from './shareLinkQueries';
 
 export function addShareLinkRoutes(router: Router, { database, clock, config }: Dependencies): void {
   router.addUserRoute(sharingEndpoints.listShareLinks, async ({ user, params }) => {
-    await getUploadState(database, user.id, params.driveId);
-    return { shareLinks: await listActiveShareLinks(database, params.driveId, clock.getEpochMs()) };
+    const drive = await getOwnedDrive(database, user.id, params.driveId);
+    return { shareLinks: await listActiveShareLinks(database, drive.id, clock.getEpochMs()) };
   });
 
   router.addUserRoute(sharingEndpoints.createShareLink, async ({ user, params, body }) => {
-    const { isUploadComplete } = await getUploadState(database, user.id, params.driveId);
+    const { isUploadComplete } = await getOwnedDrive(database, user.id, params.driveId);
     if (!isUploadComplete) {
       throw new ApiError({
         status: 409,

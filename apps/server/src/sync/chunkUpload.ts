@@ -3,8 +3,9 @@ import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drives/sampleTiming';
 
 import type { Database } from '../database/database';
-import { getUploadState } from '../drives/driveAccess';
+import { getOwnedDrive } from '../drives/driveAccess';
 import { encodeChunk } from '../drives/storedChunk';
+import { formatRefusal } from '../http/httpErrors';
 
 interface ChunkUpload {
   driveId: string;
@@ -20,15 +21,15 @@ export async function putChunk(
   ownerId: string,
   { driveId, chunkIndex, chunk, gzippedBody }: ChunkUpload,
 ): Promise<void> {
-  const drive = await getUploadState(database, ownerId, driveId);
+  const drive = await getOwnedDrive(database, ownerId, driveId);
   const chunkCount = getChunkCount(drive.sampleCount);
   if (chunkIndex >= chunkCount) {
-    const message = `The server refused chunkIndex: expected <${chunkCount}.`;
+    const message = formatRefusal('chunkIndex', `expected <${chunkCount}`);
     throw new ApiError({ status: 422, message, field: 'chunkIndex' });
   }
   const sampleCount = getChunkSampleCount(chunkIndex, drive.sampleCount);
   if (chunk.sampleCount !== sampleCount) {
-    const message = `The server refused sampleCount: expected ${sampleCount}.`;
+    const message = formatRefusal('sampleCount', `expected ${sampleCount}`);
     throw new ApiError({ status: 422, message, field: 'sampleCount' });
   }
 

@@ -2,7 +2,7 @@ import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 import type { DriveCompletion } from '@engine-telemetry/core/api/syncEndpoints';
 
 import type { Database } from '../database/database';
-import { getUploadState } from '../drives/driveAccess';
+import { getOwnedDrive } from '../drives/driveAccess';
 import { findMissingChunkIndexes } from './chunkUpload';
 import { runOwnerTransaction } from './ownerTransaction';
 
@@ -16,7 +16,7 @@ export function completeDrive(
   { driveId, overview, alertEvents }: DriveCompletion & { driveId: string },
 ): Promise<void> {
   return runOwnerTransaction(database, ownerId, async (transaction) => {
-    const { sampleCount, isUploadComplete } = await getUploadState(transaction, ownerId, driveId);
+    const { sampleCount, isUploadComplete } = await getOwnedDrive(transaction, ownerId, driveId);
     if (isUploadComplete) return;
 
     const missingChunkIndexes = await findMissingChunkIndexes(transaction, driveId, sampleCount);

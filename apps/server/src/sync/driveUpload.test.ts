@@ -137,6 +137,7 @@ describe('the limits allow', () => {
   it('a 4 h drive of 240 chunks', async () => {
     const { owner, drive, chunks } = await createOwnerFixture(server, { chunks: buildChunks(144_000) });
 
+    // toEqual takes seconds for this many values.
     expect(JSON.stringify(await readChunks(owner, drive.id, 240))).toBe(JSON.stringify(chunks));
   });
 

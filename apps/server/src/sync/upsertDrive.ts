@@ -3,7 +3,7 @@ import type { DriveUpsertResult } from '@engine-telemetry/core/api/syncEndpoints
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 
 import type { Database } from '../database/database';
-import { getUploadState } from '../drives/driveAccess';
+import { getOwnedDrive } from '../drives/driveAccess';
 import { DRIVE_COLUMNS } from '../drives/driveQueries';
 import { findOwnedVehicle } from '../vehicles/vehicleQueries';
 import { findMissingChunkIndexes } from './chunkUpload';
@@ -42,7 +42,7 @@ export function upsertDrive(database: Database, ownerId: string, drive: Drive): 
       )
       .execute();
 
-    const { sampleCount, isUploadComplete } = await getUploadState(transaction, ownerId, id);
+    const { sampleCount, isUploadComplete } = await getOwnedDrive(transaction, ownerId, id);
     if (sampleCount !== drive.sampleCount) {
       const message = 'The online copy of this drive has a different length, and samples cannot be replaced.';
       throw new ApiError({ status: 409, message, field: 'sampleCount' });

@@ -7,7 +7,7 @@ it.each([
   ['coolantTemp', METRIC_UNITS, { min: 60, max: 130, step: 1 }],
   ['boost', METRIC_UNITS, { min: 0.3, max: 4, step: 0.05 }],
   ['boost', IMPERIAL_UNITS, { min: 4.5, max: 58, step: 0.5 }],
-])('keeps the %s scale in %j inside the stored range', (channelKey, units, expected) => {
+] as const)('keeps the %s scale in %j inside the stored range', (channelKey, units, expected) => {
   expect(getThresholdScale(channelKey, units)).toMatchObject(expected);
 });
 

@@ -2,19 +2,11 @@
 import * as v from 'valibot';
 
 import type { DriveSamples } from '../drives/driveSamples';
+import { sampleColumnSchema } from '../drives/sampleChunk';
 import { CHANNEL_KEYS, type ChannelKey } from '../telemetry/channels';
 import { NO_INDEX, scanBucket } from './bucketScan';
 
 const MAX_OVERVIEW_BUCKET_COUNT = 480;
-
-// v.array() allocates a result object per element, and an overview has up to 19,200 elements.
-const extremesSchema = v.pipe(
-  v.custom<(number | null)[]>(
-    (input) => Array.isArray(input) && input.every((value) => value === null || Number.isFinite(value)),
-    'must be an array of finite numbers and nulls',
-  ),
-  v.maxLength(2 * MAX_OVERVIEW_BUCKET_COUNT),
-);
 
 const bucketIndexSchema = v.pipe(
   v.number(),
@@ -25,7 +17,7 @@ const bucketIndexSchema = v.pipe(
 
 const channelOverviewSchema = v.object({
   /** Two entries per bucket: its minimum and maximum in order of occurrence, or two nulls without data. */
-  extremes: extremesSchema,
+  extremes: v.pipe(sampleColumnSchema, v.maxLength(2 * MAX_OVERVIEW_BUCKET_COUNT)),
   /** The buckets that have both values and missing samples. */
   gapBucketIndexes: v.pipe(v.array(bucketIndexSchema), v.maxLength(MAX_OVERVIEW_BUCKET_COUNT)),
 });

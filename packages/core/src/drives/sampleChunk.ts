@@ -23,7 +23,7 @@ export interface SampleChunk {
 export type ChunkReader = (firstChunkIndex: number, chunkCount: number) => Promise<(SampleChunk | null)[]>;
 
 // v.array() allocates a result object per element, and a chunk has up to 14,400 elements.
-const sampleColumnSchema = v.custom<SampleColumn>(
+export const sampleColumnSchema = v.custom<SampleColumn>(
   (input) => Array.isArray(input) && input.every((value) => value === null || Number.isFinite(value)),
   'must be an array of finite numbers and nulls',
 );
