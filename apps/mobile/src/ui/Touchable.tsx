@@ -1,8 +1,14 @@
 import { selectionAsync } from 'expo-haptics';
-import { use, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, DisabledContext } from './DisabledContext';
+
+/**
+ * Taps queue up while the JavaScript thread is busy, and then arrive before the first one has disabled its
+ * control or changed the screen. This delay outlasts that update, and is shorter than any repeated tap.
+ */
+const PRESS_LOCK_DURATION_MS = 20;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -19,8 +25,13 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const isDisabled = use(DisabledContext) || disabled === true;
+  const isPressLocked = useRef(false);
 
   function handlePress(): void {
+    if (isPressLocked.current) return;
+    isPressLocked.current = true;
+    setTimeout(() => (isPressLocked.current = false), PRESS_LOCK_DURATION_MS);
+
     if (hasHaptics) void selectionAsync();
     onPress();
   }
