@@ -10,13 +10,19 @@ import { generateSerialStream, getNotifications } from './serialStream';
 const WARM_UP_SECOND_COUNT = 4;
 const ALERT_OIL_TEMP = 130;
 
+interface CountOptions {
+  seed: number;
+  secondCount: number;
+  hasAlertAndRecording: boolean;
+}
+
 /** Each render of a tile gives its child a new props object, whose label holds everything that the tile shows. */
-function getChildProps(tile) {
-  return tile.children[0].props;
+function getChildProps(tile: { children: { props: Record<string, unknown> }[] }) {
+  return tile.children[0]!.props;
 }
 
 /** Plays a lap at 384 frames/s to the real dashboard, each notification in its own `act`, so that none is batched. */
-export async function countDashboardRenders({ seed, secondCount, hasAlertAndRecording }) {
+export async function countDashboardRenders({ seed, secondCount, hasAlertAndRecording }: CountOptions) {
   const stream = generateSerialStream({
     seed,
     durationMs: (WARM_UP_SECOND_COUNT + secondCount) * 1_000,
@@ -31,7 +37,7 @@ export async function countDashboardRenders({ seed, secondCount, hasAlertAndReco
   if (hasAlertAndRecording) await act(async () => runtime.recorder.startRecording());
   const tiles = screen.UNSAFE_getAllByType(GaugeTile);
 
-  async function countTileRenders(action) {
+  async function countTileRenders(action: () => Promise<void>) {
     const previousProps = tiles.map(getChildProps);
     await action();
     for (const [index, props] of tiles.map(getChildProps).entries()) {

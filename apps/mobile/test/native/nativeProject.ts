@@ -9,11 +9,11 @@ import { PROJECT_DIRECTORY, runExpo } from './runExpo';
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'targets'];
 
 /** Runs prebuild in a temporary copy of the project, because it also writes outside ios/ and android/. */
-export async function generateNativeProject(platform, environment = {}) {
+export async function generateNativeProject(platform: 'ios' | 'android', environment = {}) {
   const workspaceDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'engine-telemetry-prebuild-'));
   const directory = path.join(workspaceDirectory, 'apps/mobile');
   const deleteProject = () => fs.rmSync(workspaceDirectory, { recursive: true });
-  const readText = (filePath) => fs.readFileSync(path.join(directory, filePath), 'utf8');
+  const readText = (filePath: string) => fs.readFileSync(path.join(directory, filePath), 'utf8');
 
   for (const input of PREBUILD_INPUTS) {
     fs.cpSync(path.join(PROJECT_DIRECTORY, input), path.join(directory, input), { recursive: true });
@@ -33,7 +33,7 @@ export async function generateNativeProject(platform, environment = {}) {
     directory,
     deleteProject,
     readText,
-    readPlist: (filePath) => ({ ...plist.parse(readText(filePath)) }),
-    listFiles: (directoryPath) => fs.readdirSync(path.join(directory, directoryPath)),
+    readPlist: (filePath: string) => ({ ...plist.parse(readText(filePath)) }),
+    listFiles: (directoryPath: string) => fs.readdirSync(path.join(directory, directoryPath)),
   };
 }

@@ -25,12 +25,17 @@ const BUILD_ENVIRONMENT = {
   LOG_EVENTS: path.join(CACHE_DIRECTORY, 'expo.log'),
   NODE_ENV: 'production',
   TMPDIR: CACHE_DIRECTORY,
-};
+} as const;
+
+interface RunOptions {
+  directory?: string;
+  environment?: Record<string, string>;
+}
 
 async function runScript(
-  scriptName,
-  commandArguments,
-  { directory = PROJECT_DIRECTORY, environment = {} } = {},
+  scriptName: string,
+  commandArguments: string[],
+  { directory = PROJECT_DIRECTORY, environment = {} }: RunOptions = {},
 ) {
   fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
   const { stdout } = await promisify(execFile)(
@@ -45,10 +50,10 @@ async function runScript(
   return stdout;
 }
 
-export function runExpo(commandArguments, options) {
+export function runExpo(commandArguments: string[], options?: RunOptions) {
   return runScript('expo/bin/cli', commandArguments, options);
 }
 
-export async function runAutolinking(commandName, platform) {
+export async function runAutolinking(commandName: string, platform: string) {
   return JSON.parse(await runScript('expo/bin/autolinking', [commandName, '--platform', platform, '--json']));
 }
