@@ -39,6 +39,16 @@ describe('in the background', () => {
 });
 
 describe('after a return to the foreground', () => {
+  it('commits again while values change', async () => {
+    const { onCommit, sendValues, setInForeground } = await createFixture();
+    await setInForeground(false);
+    await setInForeground(true);
+
+    await sendValues({ oilTemp: 131 }, 500);
+
+    expect(onCommit).toHaveBeenCalled();
+  });
+
   it('shows the current value without waiting for a frame', async () => {
     const { sendValues, setInForeground } = await createFixture();
     await setInForeground(false);

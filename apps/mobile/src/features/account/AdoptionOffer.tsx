@@ -61,7 +61,7 @@ export function AdoptionOffer({ user }: { user: User }): ReactNode {
         Add {countsText} to your account?
       </AppText>
       <AppText color="textSecondary">
-        Everything you saved while signed out will sync to {user.email}, including any recorded routes.
+        Everything you saved while signed out will sync to this account, including any recorded routes.
       </AppText>
       {adoption.isError && <ErrorMessage message={SAVE_FAILED_MESSAGE} />}
       <View style={styles.buttons}>
