@@ -111,7 +111,9 @@ describe('deleting a synced drive while offline', () => {
     await openDeleteConfirmation();
 
     expect(
-      await screen.findByText(/Its links still work.* until this phone is back online/),
+      await screen.findByText(
+        /once this phone is back online\. Until then, anyone with a link or access can still see it/,
+      ),
     ).toBeOnTheScreen();
   });
 
