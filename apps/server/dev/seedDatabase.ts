@@ -87,8 +87,9 @@ async function seedOwner(database: Database, nowEpochMs: number): Promise<void> 
       createdAt: nowEpochMs,
       updatedAt: nowEpochMs,
     });
-    if (isShared)
+    if (isShared) {
       await insertGrant(database, { vehicleId, email: MECHANIC_EMAIL, includeRoute: true }, nowEpochMs);
+    }
 
     for (const { name, ageMs, ...options } of drives) {
       const { chunks, alertEvents, startedAt } = generateDrive({ ...options, startedAt: nowEpochMs - ageMs });

@@ -44,8 +44,9 @@ export function createFakeAuthServer(): FakeAuthServer {
 
   function getAccount(sessionToken: string): Account {
     const account = accountsByToken.get(sessionToken);
-    if (account === undefined)
+    if (account === undefined) {
       throw new ApiError({ status: 401, message: 'Your sign-in has expired. Sign in again.' });
+    }
     return account;
   }
 

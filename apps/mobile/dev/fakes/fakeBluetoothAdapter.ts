@@ -65,8 +65,9 @@ export function createFakeBluetoothAdapter(hardwareClock: Clock): FakeBluetoothA
 
   function setScanning(isScanning: boolean): void {
     stopAdvertising?.();
-    if (isScanning)
+    if (isScanning) {
       stopAdvertising = hardwareClock.startInterval(emitAdvertisements, ADVERTISING_INTERVAL_MS);
+    }
     store.setState({ isScanning });
   }
 

@@ -61,8 +61,9 @@ export function createFakeSyncApi({ getUserId, subscribeToDeletions }: FakeAuthS
   function getTablesForWrite(sessionToken: string, id: string): OwnerTables {
     const tables = getTables(sessionToken);
     const otherTables = [...tablesByOwnerId.values()].filter((candidate) => candidate !== tables);
-    if (otherTables.some(({ vehicles, uploads }) => vehicles.has(id) || uploads.has(id)))
+    if (otherTables.some(({ vehicles, uploads }) => vehicles.has(id) || uploads.has(id))) {
       throw createNotFoundError();
+    }
     return tables;
   }
 

@@ -23,8 +23,9 @@ function findHeader(lines: string[]): { lineIndex: number; delimiter: string; ce
   for (const [lineIndex, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
-      if (cells.map(normalizeName).includes(normalizeName(TIME_COLUMN)))
+      if (cells.map(normalizeName).includes(normalizeName(TIME_COLUMN))) {
         return { lineIndex, delimiter, cells };
+      }
     }
   }
   throw new InputError(`no header row has a ${TIME_COLUMN} column; expected CSV text in UTF-8`);

@@ -50,8 +50,9 @@ function readPosition(getNumber: GetNumber): GpsPosition | null {
   const lat = getNumber('lat');
   const lon = getNumber('lon');
   if (lat === undefined && lon === undefined) return null;
-  if (lat === undefined || lon === undefined)
+  if (lat === undefined || lon === undefined) {
     throw new InputError('the row must have both lat and lon, or neither');
+  }
   if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
     throw new InputError(`lat ${lat} and lon ${lon} must be decimal degrees within ±90 and ±180`);
   }

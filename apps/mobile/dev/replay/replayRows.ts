@@ -20,17 +20,20 @@ export async function replayRows(rows: ReplayRow[]): Promise<AppRuntime> {
   runtime.recorder.startRecording();
   for (const { elapsedMs, bytes, position } of rows) {
     await clock.advanceTime(startTimeMs + elapsedMs - clock.getMonotonicMs());
-    for (const notification of splitIntoNotifications(bytes))
+    for (const notification of splitIntoNotifications(bytes)) {
       bluetoothAdapter.emitNotification(SERIAL_LOGGER.id, notification);
-    if (position !== null)
+    }
+    if (position !== null) {
       locationProvider.emitFix({ ...position, speedKmh: null, measuredAt: clock.getEpochMs() });
+    }
   }
   await runtime.recorder.stopRecording();
   // A split at the last row leaves the earlier drive still completing.
   await clock.advanceTime(0);
 
   const [failure] = services.reportedErrors;
-  if (failure !== undefined)
+  if (failure !== undefined) {
     throw new Error(`operation ${failure.operation} failed: ${String(failure.error)}`);
+  }
   return runtime;
 }

@@ -20,8 +20,9 @@ function parsePaths(
   });
   const [inputArgument] = positionals;
   const outputArgument = values['output-directory'];
-  if (inputArgument === undefined || outputArgument === undefined || positionals.length > 1)
+  if (inputArgument === undefined || outputArgument === undefined || positionals.length > 1) {
     throw new InputError(USAGE);
+  }
 
   const inputPath = path.resolve(workingDirectory, inputArgument);
   const outputDirectory = path.resolve(workingDirectory, outputArgument);

@@ -89,8 +89,9 @@ export function createEcuSimulator({
 
   function emitFrames(values: WireValues): void {
     if (bluetoothAdapter.isSubscribed(SERIAL_LOGGER.id)) writeSerialBytes(encodeFrames(values));
-    if (bluetoothAdapter.isSubscribed(JSON_LOGGER.id))
+    if (bluetoothAdapter.isSubscribed(JSON_LOGGER.id)) {
       bluetoothAdapter.emitNotification(JSON_LOGGER.id, encodeJsonFrame(values));
+    }
   }
 
   function startSimulation(): void {

@@ -33,10 +33,12 @@ export async function storeGeneratedDrive(
     startedAt,
     gpsEnabled: hasRoute,
   });
-  for (const [chunkIndex, chunk] of chunks.entries())
+  for (const [chunkIndex, chunk] of chunks.entries()) {
     await runtime.recordingRepository.saveChunk(id, chunkIndex, chunk);
-  for (const event of alertEvents)
+  }
+  for (const event of alertEvents) {
     await runtime.alertEventRepository.saveAlertEvent({ ...event, driveId: id });
+  }
   await finishDrive({ ...runtime, clock }, { id, state, sampleCount });
   return id;
 }

@@ -68,8 +68,9 @@ export function createExpoLocationProvider(): LocationProvider {
     startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS),
     async stopUpdates() {
       // Stopping a task that is not registered rejects.
-      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
+      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(TASK_NAME);
+      }
     },
     subscribeToFixes: fixes.subscribe,
   };

@@ -57,8 +57,9 @@ export function createNewRelicReporter(token = getConfiguredToken()): MetricsRep
       NewRelic.shutdown();
     },
     recordEvent(eventName, counts) {
-      if (status === 'running')
+      if (status === 'running') {
         NewRelic.recordCustomEvent(EVENT_TYPE, eventName, new Map(Object.entries(counts)));
+      }
     },
     reportError: (operation, error) => void sendRedactedError(operation, error),
   };

@@ -88,8 +88,9 @@ export function createDriveRepository(database: Database): DriveRepository {
       [driveId, firstChunkIndex, firstChunkIndex + chunkCount],
     );
     const chunks = new Array<SampleChunk | null>(chunkCount).fill(null);
-    for (const row of rows)
+    for (const row of rows) {
       chunks[row.chunkIndex - firstChunkIndex] = parseJsonColumn(sampleChunkSchema, row.chunk);
+    }
     return chunks;
   }
 

@@ -44,8 +44,9 @@ export function startApp(
     }, [isLoading]);
 
     if (isLoading) return null;
-    if (startup.status === 'failed')
+    if (startup.status === 'failed') {
       return <StartupErrorScreen error={startup.error} onRetry={() => void startRuntime()} />;
+    }
     return (
       <AppProviders services={services} runtime={startup.runtime}>
         <RoutesWrapper>

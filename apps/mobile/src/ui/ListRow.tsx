@@ -56,12 +56,13 @@ export function ListRow({
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>
   );
-  if (onPress === undefined)
+  if (onPress === undefined) {
     return (
       <View style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable disabled={disabled} onPress={onPress} style={styles.row} {...accessibilityProps}>
       {content}

@@ -37,8 +37,9 @@ afterAll(() => fs.rmSync(outputDirectory, { recursive: true, force: true }));
 function readOutput(platform, extension) {
   const directory = path.join(outputDirectory, '_expo/static/js', platform);
   const fileNames = fs.readdirSync(directory).filter((name) => name.endsWith(extension));
-  if (fileNames.length !== 1)
+  if (fileNames.length !== 1) {
     throw new Error(`Expected one ${extension} file for ${platform}, found ${fileNames.length}`);
+  }
   return fs.readFileSync(path.join(directory, fileNames[0]), 'utf8');
 }
 

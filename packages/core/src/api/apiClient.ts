@@ -118,8 +118,9 @@ export function createApiClient<TSignal extends { aborted: boolean }>({
       };
     } catch (cause) {
       // The messages name the path pattern, because a URL can hold a share token.
-      if (signal.aborted)
+      if (signal.aborted) {
         throw new RequestTimeoutError(`${method} ${path} exceeded ${REQUEST_TIMEOUT_MS} ms`, { cause });
+      }
       throw new NetworkError(`${method} ${path} got no response`, { cause });
     }
   }

@@ -71,8 +71,9 @@ export function createAlertMonitor({
       if (channel === 'oilPress' && !oilPressureSensor.detectSensor(timeMs)) continue;
       const transition = evaluateRule(alertSettings, timeMs);
       if (transition === null) continue;
-      if (transition.kind === 'rearmed') clearAlert(channel);
-      else
+      if (transition.kind === 'rearmed') {
+        clearAlert(channel);
+      } else {
         fireAlert({
           id: createUuid(),
           channel,
@@ -80,6 +81,7 @@ export function createAlertMonitor({
           threshold: transition.threshold,
           firedTimeMs: timeMs,
         });
+      }
     }
     // A channel without a value has no banner that could silence its alarm.
     for (const { channel } of store.getState().activeAlerts) {

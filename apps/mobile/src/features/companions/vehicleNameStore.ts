@@ -35,8 +35,9 @@ export function createVehicleNameStore({
   }
 
   connection.store.subscribe((state, previous) => {
-    if (state.rememberedInterface?.vehicleId !== previous.rememberedInterface?.vehicleId)
+    if (state.rememberedInterface?.vehicleId !== previous.rememberedInterface?.vehicleId) {
       void loadVehicleName();
+    }
   });
   database.subscribeToChanges(({ changedTables }) => {
     if (changedTables.includes('vehicles')) void loadVehicleName();

@@ -32,8 +32,9 @@ export function AssignVehicleForm({ drive, onClose }: { drive: Drive; onClose: (
   }
 
   if (vehicles.isPending) return <LoadingView label="Loading vehicles…" />;
-  if (vehicles.isError)
+  if (vehicles.isError) {
     return <LoadErrorView title="Couldn't read your vehicles" onRetry={() => void vehicles.refetch()} />;
+  }
   if (vehicles.data.length === 0) {
     return (
       <>

@@ -25,8 +25,9 @@ function LocalDrive({ drive }: { drive: StoredDrive }): ReactNode {
     gcTime: 0,
   });
 
-  if (data !== undefined)
+  if (data !== undefined) {
     return <OwnDriveDetail detail={{ drive, vehicleName: drive.vehicleName, ...data }} />;
+  }
   return (
     <DriveDetailPlaceholder title={drive.name}>
       {isError ? <LoadErrorView title={LOAD_ERROR_TITLE} onRetry={() => void refetch()} /> : undefined}

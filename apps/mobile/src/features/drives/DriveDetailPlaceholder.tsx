@@ -21,12 +21,13 @@ export function DriveDetailPlaceholder({
 }: DriveDetailPlaceholderProps): ReactNode {
   const layout = usePaneLayout();
   const header = <BackHeader title={title} />;
-  if (children !== undefined)
+  if (children !== undefined) {
     return (
       <Screen isFullWidth header={header}>
         {children}
       </Screen>
     );
+  }
 
   return (
     <Screen isScrollable={false} isFullWidth header={header}>

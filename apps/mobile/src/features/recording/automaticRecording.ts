@@ -31,8 +31,9 @@ export function startAutomaticRecording({ preferences, recorder, telemetry }: De
 
     lastRunningTimeMs = timeMs;
     if (hasRecordedThisRun) return;
-    if (preferences.store.getState().automaticRecordingEnabled)
+    if (preferences.store.getState().automaticRecordingEnabled) {
       recorder.startRecording({ shouldStop: hasRunEnded });
+    }
     hasRecordedThisRun = recorder.store.getState().status !== 'idle';
   });
 }

@@ -108,8 +108,9 @@ export function createDriveWriter(
         ongoingAlerts,
       );
     });
-    if (!isComplete)
+    if (!isComplete) {
       storage.clock.startTimeout(() => void completeDrive(keptSampleCount), COMPLETION_RETRY_DELAY_MS);
+    }
     return isComplete;
   }
 

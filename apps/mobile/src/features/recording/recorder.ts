@@ -67,8 +67,9 @@ export function createRecorder(dependencies: Dependencies): Recorder {
     if (timeMs - lastActivityTimeMs >= INACTIVITY_TIMEOUT_MS) return completeWithoutEmptyTail('waiting');
     drive.takeSamplesBefore(timeMs);
     const elapsedMs = Math.floor(getElapsedMs(drive, timeMs) / 1_000) * 1_000;
-    if (elapsedMs > store.getState().elapsedMs)
+    if (elapsedMs > store.getState().elapsedMs) {
       store.setState({ elapsedMs, sampleCount: elapsedMs / SAMPLE_INTERVAL_MS });
+    }
   }
 
   /** The values of the last frame are in the sample that follows it. */

@@ -99,8 +99,9 @@ export function createRouteTracker(dependencies: Dependencies): RouteTracker {
   /** Android's quick settings switch location services without the app leaving the foreground. */
   function pollAccess(): void {
     const { status } = store.getState();
-    if (status === 'searching' || status === 'servicesOff')
+    if (status === 'searching' || status === 'servicesOff') {
       enqueueTask(() => reconcileUpdates({ canPrompt: false }));
+    }
   }
 
   function handleFix(fix: LocationFix): void {

@@ -65,8 +65,9 @@ export function createSyncEngine(dependencies: Dependencies): SyncEngine {
     });
     // The change that cancelled this run has requested the next one.
     if (isCancelled() || errors.at(-1) instanceof SyncCancelledError) return [];
-    if (wasSyncEnabled && errors.length === 0)
+    if (wasSyncEnabled && errors.length === 0) {
       await preferences.updatePreferences({ lastSyncAt: clock.getEpochMs() });
+    }
     return errors;
   }
 

@@ -17,8 +17,9 @@ export function VehicleTotalsRow({ vehicleId }: { vehicleId: string }): ReactNod
     queryFn: () => vehicleRepository.getTotals(vehicleId),
     meta: { tables: ['drives'] },
   });
-  if (isError)
+  if (isError) {
     return <ErrorMessage message="Couldn't add up this vehicle's drives. Open it again to retry." />;
+  }
 
   return (
     <Card style={styles.row}>

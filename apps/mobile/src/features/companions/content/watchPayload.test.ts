@@ -52,8 +52,9 @@ describe('the Swift source', () => {
   /** Returns whether `value` has exactly the fields and types that the Swift type `typeName` declares. */
   function matchesSwiftType(value, typeName) {
     if (typeName.endsWith('?')) return value === null || matchesSwiftType(value, typeName.slice(0, -1));
-    if (typeName.startsWith('['))
+    if (typeName.startsWith('[')) {
       return value.every((element) => matchesSwiftType(element, typeName.slice(1, -1)));
+    }
     if (typeName === 'String') return typeof value === 'string';
     if (typeName === 'Bool') return typeof value === 'boolean';
     if (typeName === 'TileState') return readStateCases().includes(value);
