@@ -117,6 +117,19 @@ test('sync states', async ({ page, phone, server, email, captureState }) => {
   await captureState('download-signed-out', 'This drive is stored online');
 });
 
+test('a delete that waits for an upload', async ({ page, phone, server, email, captureState }) => {
+  await launchSignedInPhone(phone, server, await server.createAccount(email));
+  const syncedDriveId = await storePhoneDrive(phone, { name: 'Morning drive' });
+  await phone.runInApp(({ runtime }) => runtime.syncEngine.syncNow());
+  await phone.openRoute('/history');
+
+  await delayRequests(page, /chunks\/3$/);
+  await storePhoneDrive(phone, { name: 'Track session 2', durationMs: 290_000 });
+  await expect(page.getByText('Uploading 60%')).toBeVisible();
+  await phone.runInApp(({ runtime }, driveId) => runtime.driveRepository.deleteDrive(driveId), syncedDriveId);
+  await captureState('sync-delete-during-upload', '1 deleted item still online');
+});
+
 test('downloads and account deletion', async ({ page, phone, server, email, captureState }) => {
   const owner = await server.createAccount(email);
   const uploadDrive = async () => owner.uploadDrive(await buildTestDrive({ chunks: buildChunks(4_800) }));
