@@ -27,7 +27,7 @@ export interface AlertMonitor {
 
 interface Dependencies extends Pick<Services, 'createUuid'> {
   alarm: Alarm;
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   oilPressureSensor: OilPressureSensor;
   preferences: Preferences;
   telemetry: LiveTelemetry;

@@ -28,7 +28,7 @@ interface Dependencies extends Pick<
   'alarmPlayer' | 'appLifecycle' | 'clock' | 'createUuid' | 'notifier' | 'reportError'
 > {
   alertEventRepository: AlertEventRepository;
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   interfaceRepository: InterfaceRepository;
   parkedLock: ParkedLock;
   preferences: Preferences;

@@ -8,7 +8,7 @@ const STABLE_CONNECTION_DURATION_MS = 60_000;
 
 interface Dependencies extends Pick<Services, 'clock' | 'createUuid'> {
   alertSignals: AlertSignals;
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   parkedLock: ParkedLock;
 }
 

@@ -2,7 +2,7 @@ import type { Services } from '../../services/services';
 import type { Connection } from '../connection/connection';
 
 interface Dependencies extends Pick<Services, 'appLifecycle' | 'notifier' | 'reportError'> {
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
 }
 
 /** Requests notification permission when data first arrives, because alerts are on without a visit to their screen. */

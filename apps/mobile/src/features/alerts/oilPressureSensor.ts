@@ -10,7 +10,7 @@ export interface OilPressureSensor {
 }
 
 interface Dependencies extends Pick<Services, 'reportError'> {
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   interfaceRepository: InterfaceRepository;
   preferences: Preferences;
   telemetry: LiveTelemetry;

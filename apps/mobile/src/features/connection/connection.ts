@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '../../database/database';
 import type { InterfaceIdentity, InterfaceRepository } from '../../database/interfaceRepository';
-import type { AppLifecycle } from '../../services/appLifecycle';
 import type { BluetoothAvailability } from '../../services/bluetoothAdapter';
+import type { Services } from '../../services/services';
 import type { Preferences } from '../preferences/preferences';
 import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import { createConnectionDiagnostics, type ConnectionDiagnostics } from './connectionDiagnostics';
@@ -25,8 +25,7 @@ export interface Connection {
   pairInterface: (identity: InterfaceIdentity, signal?: AbortSignal) => Promise<void>;
 }
 
-interface Dependencies extends LinkServices {
-  appLifecycle: AppLifecycle;
+interface Dependencies extends LinkServices, Pick<Services, 'appLifecycle'> {
   database: Database;
   interfaceRepository: InterfaceRepository;
   preferences: Preferences;

@@ -7,8 +7,8 @@ import { VALUE_TIMEOUT_MS } from '@engine-telemetry/core/telemetry/latestValues'
 import type { FrameDecoder } from '@engine-telemetry/core/telemetry/readings';
 import type { FirmwareScales } from '@engine-telemetry/core/telemetry/wireChannels';
 
-import type { AppLifecycle } from '../../services/appLifecycle';
 import type { CancelTimer } from '../../services/clock';
+import type { Services } from '../../services/services';
 import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 import type { ConnectionDiagnostics } from './connectionDiagnostics';
 import { IDLE_LINK_STATE, type LinkState } from './connectionState';
@@ -21,8 +21,7 @@ const RESTART_TIMEOUT_MS = 5_000;
 /** Fewer bytes can be the start of a frame that key-off cut short. */
 const MIN_INVALID_BYTE_COUNT = 8;
 
-interface Dependencies extends LinkServices {
-  appLifecycle: AppLifecycle;
+interface Dependencies extends LinkServices, Pick<Services, 'appLifecycle'> {
   telemetry: LiveTelemetry;
   diagnostics: ConnectionDiagnostics;
   getScales: () => FirmwareScales;

@@ -1,6 +1,6 @@
 import { BluetoothError } from '../../services/bluetoothAdapter';
 import type { CancelTimer } from '../../services/clock';
-import type { LinkServices } from './peripheralLink';
+import type { Services } from '../../services/services';
 import { selectProfile } from './profileMatching';
 
 const PAIRING_TIMEOUT_MS = 15_000;
@@ -10,7 +10,11 @@ const PAIRING_TIMEOUT_MS = 15_000;
  * of `signal`. In either case the caller owns the link or the pending attempt.
  */
 export async function verifyInterface(
-  { bluetoothAdapter, bluetoothProfiles, clock }: LinkServices,
+  {
+    bluetoothAdapter,
+    bluetoothProfiles,
+    clock,
+  }: Pick<Services, 'bluetoothAdapter' | 'bluetoothProfiles' | 'clock'>,
   peripheralId: string,
   signal?: AbortSignal,
 ): Promise<void> {

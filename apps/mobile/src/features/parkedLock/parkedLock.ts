@@ -1,7 +1,7 @@
 import { VALUE_TIMEOUT_MS } from '@engine-telemetry/core/telemetry/latestValues';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../../services/clock';
+import type { Services } from '../../services/services';
 import type { LiveTelemetry } from '../telemetry/liveTelemetry';
 
 export const MAX_PARKED_SPEED_KMH = 10;
@@ -14,8 +14,7 @@ export interface ParkedLock {
   reportGpsSpeed: (speedKmh: number, timeMs: number) => void;
 }
 
-interface Dependencies {
-  clock: Clock;
+interface Dependencies extends Pick<Services, 'clock'> {
   telemetry: LiveTelemetry;
 }
 

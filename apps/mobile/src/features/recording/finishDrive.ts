@@ -7,16 +7,15 @@ import {
   getChunkSampleCount,
   SAMPLES_PER_CHUNK,
 } from '@engine-telemetry/core/drives/sampleTiming';
-import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 
 import type { AlertEventRepository } from '../../database/alertEventRepository';
 import type { DriveRepository } from '../../database/driveRepository';
 import type { RecordingRepository } from '../../database/recordingRepository';
-import type { Clock } from '../../services/clock';
+import { summarizeStoredDrive } from '../../database/summarizeStoredDrive';
+import type { Services } from '../../services/services';
 
-export interface StorageDependencies {
+export interface StorageDependencies extends Pick<Services, 'clock'> {
   alertEventRepository: AlertEventRepository;
-  clock: Clock;
   driveRepository: DriveRepository;
   recordingRepository: RecordingRepository;
 }
@@ -53,12 +52,8 @@ export async function finishDrive(
   ongoingAlerts: AlertEvent[] = [],
 ): Promise<void> {
   await truncateSamples(storage, id, sampleCount);
-  const { summary, overview } = await summarizeDrive({
-    sampleCount,
-    readChunks: storage.driveRepository.createChunkReader(id),
-    alertEvents: [...ongoingAlerts, ...(await storage.alertEventRepository.listAlertEvents(id))],
-    yieldToEventLoop: storage.clock.yieldToEventLoop,
-  });
+  const alertEvents = [...ongoingAlerts, ...(await storage.alertEventRepository.listAlertEvents(id))];
+  const { summary, overview } = await summarizeStoredDrive(storage, { id, sampleCount }, alertEvents);
   await storage.recordingRepository.saveResult({ id, state, sampleCount, summary, overview });
 }
 

@@ -16,7 +16,7 @@ interface Dependencies
   extends
     Omit<DriveDependencies, 'getVehicleId'>,
     Pick<Services, 'appLifecycle' | 'locationProvider' | 'reportError'> {
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   parkedLock: ParkedLock;
 }
 

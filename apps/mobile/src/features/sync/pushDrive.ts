@@ -3,8 +3,8 @@ import { type DriveCompletion, MAX_ALERT_EVENT_COUNT } from '@engine-telemetry/c
 import type { Drive } from '@engine-telemetry/core/drives/drive';
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { getChunkCount, getChunkSampleCount } from '@engine-telemetry/core/drives/sampleTiming';
-import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 
+import { summarizeStoredDrive } from '../../database/summarizeStoredDrive';
 import type { SyncContext } from './syncContext';
 import { isRefusal } from './syncErrors';
 
@@ -33,19 +33,13 @@ async function readChunk(context: SyncContext, drive: Drive, chunkIndex: number)
 
 /** A damaged overview is computed again from the samples. */
 async function readCompletion(context: SyncContext, { id, sampleCount }: Drive): Promise<DriveCompletion> {
-  const { alertEventRepository, clock, driveRepository } = context;
+  const { alertEventRepository, driveRepository } = context;
   // A sensor with a loose wire can fire every second, and the server would then refuse the whole drive.
   const alertEvents = (await alertEventRepository.listAlertEvents(id)).slice(0, MAX_ALERT_EVENT_COUNT);
   const storedOverview = await driveRepository.readOverview(id);
   if (storedOverview !== null) return { overview: storedOverview, alertEvents };
 
-  const readChunks = driveRepository.createChunkReader(id);
-  const { overview } = await summarizeDrive({
-    sampleCount,
-    readChunks,
-    alertEvents,
-    yieldToEventLoop: clock.yieldToEventLoop,
-  });
+  const { overview } = await summarizeStoredDrive(context, { id, sampleCount }, alertEvents);
   await assertSamplesExist(context, id);
   return { overview, alertEvents };
 }

@@ -10,7 +10,7 @@ import {
 import { getFaultedChannelKeys } from '@engine-telemetry/core/telemetry/faultFlags';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../../services/clock';
+import type { Services } from '../../services/services';
 import type { ActiveAlert, AlertMonitor } from '../alerts/alertMonitor';
 import type { Connection } from '../connection/connection';
 import type { Preferences } from '../preferences/preferences';
@@ -43,10 +43,9 @@ export interface LiveGauges {
   resetPeaks: () => void;
 }
 
-interface Dependencies {
+interface Dependencies extends Pick<Services, 'clock'> {
   alertMonitor: AlertMonitor;
-  clock: Clock;
-  connection: Connection;
+  connection: Pick<Connection, 'store'>;
   preferences: Preferences;
   telemetry: LiveTelemetry;
 }
