@@ -10,7 +10,7 @@ export function LoadErrorView({ title, onRetry }: { title: string; onRetry: () =
       icon={CircleAlert}
       iconColor="danger"
       title={title}
-      message="Try again. If this keeps happening, restart the app."
+      message="If this keeps happening, restart the app."
       action={{ label: 'Try again', onPress: onRetry }}
     />
   );

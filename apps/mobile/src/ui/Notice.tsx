@@ -37,6 +37,6 @@ export function Notice({ icon, title, message, tone, action }: NoticeProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8, borderWidth: 1.5 },
-  text: { flex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10, borderWidth: 1.5 },
+  text: { flex: 1, gap: 1 },
 });

@@ -50,10 +50,10 @@ export function Screen({
 
   return (
     <View style={[styles.screen, safeAreaStyle]}>
-      <View style={[styles.header, widthStyle]}>
+      <View style={styles.header}>
         {hasBanner && banner}
         <ToastOutlet />
-        {header}
+        {isFullWidth ? header : <View style={styles.limitedWidth}>{header}</View>}
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -56,6 +56,6 @@ export function BackHeader({ title, subtitle, actions }: HeaderProps & { subtitl
 const styles = StyleSheet.create({
   header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   titleHeader: { paddingLeft: LAYOUT.screenPadding },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: 10 },
   backTitle: { fontSize: 18 },
 });

@@ -73,7 +73,11 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactN
               alwaysBounceVertical={false}
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 18 }]}
             >
-              {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+              {message !== undefined && (
+                <AppText color="textSecondary" style={styles.message}>
+                  {message}
+                </AppText>
+              )}
               <OnSurfaceContext value>{children}</OnSurfaceContext>
             </ScrollView>
           </Animated.View>
@@ -85,22 +89,18 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactN
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  container: {
-    flex: 1,
-    width: '100%',
-    maxWidth: LAYOUT.maxContentWidth,
-    alignSelf: 'center',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  container: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
   messages: { zIndex: 1, minHeight: 16 },
   panel: {
     flexShrink: 1,
+    width: '100%',
+    maxWidth: LAYOUT.maxContentWidth,
+    alignSelf: 'center',
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     backgroundColor: colors.surface,
   },
-  header: { paddingHorizontal: 18 },
+  header: { paddingHorizontal: 18, paddingBottom: 6 },
   handle: {
     alignSelf: 'center',
     width: 38,
@@ -110,5 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 3,
     backgroundColor: colors.border,
   },
-  content: { gap: 12, paddingHorizontal: 18, paddingTop: 6 },
+  content: { gap: 12, paddingHorizontal: 18, paddingTop: 8 },
+  message: { marginTop: -8, marginBottom: 4 },
 }));

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 interface StateViewProps {
   title: string;
@@ -29,35 +30,38 @@ export function StateView({
   action,
   children,
 }: StateViewProps): ReactNode {
+  // Above the text, the picture would push the action out of view.
+  const isPictureBesideText = useIsLandscapePhone();
   return (
-    <View style={styles.container}>
-      <View style={styles.picture}>
-        {illustration}
-        {icon && (
-          <Card style={styles.iconCard}>
-            <Icon icon={icon} color={iconColor} size={36} />
-          </Card>
-        )}
-      </View>
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textSecondary" style={styles.message}>
-          {message}
-        </AppText>
+    <View style={[styles.container, isPictureBesideText && styles.row]}>
+      {illustration}
+      {icon && (
+        <Card style={styles.iconCard}>
+          <Icon icon={icon} color={iconColor} size={36} />
+        </Card>
       )}
-      {action && <Button {...action} style={styles.action} />}
-      {children}
+      <View style={styles.content}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText color="textSecondary" style={styles.message}>
+            {message}
+          </AppText>
+        )}
+        {action && <Button {...action} style={styles.action} />}
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 6, padding: 16 },
-  picture: { marginBottom: 12 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18, padding: 16 },
+  row: { flexDirection: 'row', gap: 28, padding: 0 },
   iconCard: { padding: 22, borderRadius: 24 },
-  title: { maxWidth: 320, fontSize: 20, textAlign: 'center' },
-  message: { maxWidth: 320, textAlign: 'center' },
-  action: { marginTop: 14 },
+  content: { flexShrink: 1, maxWidth: 320, alignItems: 'center', gap: 6 },
+  title: { fontSize: 20, textAlign: 'center' },
+  message: { textAlign: 'center' },
+  action: { minWidth: 160, marginTop: 14 },
 });

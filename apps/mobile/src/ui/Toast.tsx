@@ -28,6 +28,10 @@ export function useShowToast(): (toast: Toast) => void {
   return showToast;
 }
 
+export function useIsToastVisible(): boolean {
+  return use(ToastContext) !== null;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   useAnnouncement(toast?.message);

@@ -7,20 +7,25 @@ import type { TileColors } from './tileColors';
 import type { TileContent } from './tileContent';
 import type { Size } from './tileLayout';
 
-/** Leaves room for five characters and a unit. */
-const MAX_FONT_SIZE_PER_WIDTH = 0.32;
+/** Leaves room for five characters, and in a row also for the unit. */
+const MAX_FONT_SIZES_PER_WIDTH = { row: 0.32, column: 0.42 };
+/** Keeps the digits of a tile that spans two columns close to those of the other tiles. */
+const MAX_FONT_SIZE = 66;
 const MAX_FONT_SIZE_PER_HEIGHT = 0.82;
 
 interface BarGaugeProps {
   content: TileContent;
   tileColors: TileColors;
   size: Size;
+  scale: number;
 }
 
-export function BarGauge({ content, tileColors, size }: BarGaugeProps): ReactNode {
+export function BarGauge({ content, tileColors, size, scale }: BarGaugeProps): ReactNode {
+  const direction = size.height > size.width ? 'column' : 'row';
   const fontSize = Math.min(
-    (size.height - BAR_HEIGHT) * MAX_FONT_SIZE_PER_HEIGHT,
-    size.width * MAX_FONT_SIZE_PER_WIDTH,
+    MAX_FONT_SIZE * scale,
+    (size.height - BAR_HEIGHT * scale) * MAX_FONT_SIZE_PER_HEIGHT,
+    size.width * MAX_FONT_SIZES_PER_WIDTH[direction],
   );
   const unitFontSize = Math.max(13, fontSize * 0.28);
   return (
@@ -36,7 +41,7 @@ export function BarGauge({ content, tileColors, size }: BarGaugeProps): ReactNod
             Sensor fault
           </AppText>
         ) : (
-          <View style={styles.reading}>
+          <View style={styles[direction]}>
             <AppText
               variant="tileValue"
               color={tileColors.valueToken}
@@ -55,12 +60,13 @@ export function BarGauge({ content, tileColors, size }: BarGaugeProps): ReactNod
           </View>
         )}
       </View>
-      <SegmentBar content={content} tileColors={tileColors} width={size.width} />
+      <SegmentBar content={content} tileColors={tileColors} width={size.width} scale={scale} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center' },
-  reading: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
+  column: { alignItems: 'flex-start' },
 });

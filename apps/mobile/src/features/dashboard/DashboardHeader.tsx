@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADER_HEIGHT } from '../../ui/ScreenHeader';
+import { useIsToastVisible } from '../../ui/Toast';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { useAlertBannerTitles } from '../alerts/useAlertBannerTitles';
 import { GpsIndicator } from '../recording/GpsIndicator';
@@ -13,13 +14,14 @@ import { DashboardTitle } from './DashboardTitle';
 /** Its height is fixed, so that no message moves the tiles. */
 export function DashboardHeader({ hasRecordBar }: { hasRecordBar: boolean }): ReactNode {
   const hasAlert = useAlertBannerTitles().length > 0;
+  const isToastVisible = useIsToastVisible();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasAlert && styles.aboveToast]}>
       {hasAlert ? (
-        <AlertBanner style={styles.banner} />
+        <AlertBanner style={styles.message} />
       ) : (
         <>
-          <DashboardTitle />
+          {isToastVisible ? <View style={styles.message} /> : <DashboardTitle />}
           <GpsIndicator />
         </>
       )}
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
     gap: LAYOUT.gap,
     marginHorizontal: LAYOUT.screenPadding,
   },
-  banner: { flex: 1 },
+  aboveToast: { zIndex: 2 },
+  message: { flex: 1 },
   recordBar: { width: '50%', paddingLeft: LAYOUT.gap / 2, marginLeft: -LAYOUT.gap / 2 },
 });

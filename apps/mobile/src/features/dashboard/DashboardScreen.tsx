@@ -12,14 +12,12 @@ import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { useIsScreenVisible } from '../../ui/screenVisibility';
 import { StateView } from '../../ui/StateView';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
+import { MIN_LANDSCAPE_WIDTH, useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { useConnectionState } from '../connection/useConnectionState';
 import { RecordBar } from '../recording/RecordBar';
 import { DashboardHeader } from './DashboardHeader';
 import { TileGrid } from './TileGrid';
 
-/** Half of a split screen can be wider than it is high, and still too narrow for four columns. */
-const MIN_WIDE_WIDTH = 560;
 const MAX_COMPACT_HEIGHT = 700;
 
 /** Android cannot release the lock once its activity is destroyed, and then ignores the next activity's request. */
@@ -49,10 +47,8 @@ function DisclaimerFooter(): ReactNode {
 function GaugeDashboard(): ReactNode {
   useKeepAwakeWhileVisible();
   const { width, height } = useWindowDimensions();
-  const isWide = width >= MIN_WIDE_WIDTH;
-  const isShortWindow = useIsShortWindow();
-  const isLandscapePhone = isWide && isShortWindow;
-  const stackedArrangement = isWide ? 'stackedWide' : 'stacked';
+  const isLandscapePhone = useIsLandscapePhone();
+  const stackedArrangement = width >= MIN_LANDSCAPE_WIDTH ? 'stackedWide' : 'stacked';
 
   return (
     <Screen
@@ -78,7 +74,7 @@ export function DashboardScreen(): ReactNode {
   if (hasInterface || !isRecorderIdle) return <GaugeDashboard />;
 
   return (
-    <Screen header={<TitleHeader title="Dashboard" />}>
+    <Screen header={<TitleHeader title="Dashboard" />} isFullWidth>
       <StateView
         illustration={<AppLogo size={120} />}
         title="No interface connected"

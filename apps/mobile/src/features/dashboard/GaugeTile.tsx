@@ -24,12 +24,21 @@ const DIAL_MARGIN = 6;
 interface GaugeTileProps {
   channelKey: ChannelKey;
   frame: TileFrame;
+  /** The result of `getTileScale`. */
+  scale: number;
   isDial: boolean;
   onPress: () => void;
   onLongPress: () => void;
 }
 
-export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: GaugeTileProps): ReactNode {
+export function GaugeTile({
+  channelKey,
+  frame,
+  scale,
+  isDial,
+  onPress,
+  onLongPress,
+}: GaugeTileProps): ReactNode {
   const units = usePreference('units');
   const alertSettings = usePreference('alertSettings');
   const content = useStoreWhileVisible(
@@ -39,7 +48,8 @@ export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: G
   const tileColors = getTileColors(content, useTheme().colors);
 
   const paddingVertical = clampValue((frame.height - 40) / 6, 3, 12);
-  const gaugeHeight = frame.height - 2 * (paddingVertical + OUTLINE_WIDTH) - CAPTION_HEIGHT;
+  const paddingHorizontal = HORIZONTAL_PADDING * scale;
+  const gaugeHeight = frame.height - 2 * (paddingVertical + OUTLINE_WIDTH) - CAPTION_HEIGHT * scale;
 
   return (
     <Touchable
@@ -51,7 +61,12 @@ export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: G
       style={[
         styles.tile,
         frame,
-        { paddingVertical, backgroundColor: tileColors.background, borderColor: tileColors.outline },
+        {
+          paddingVertical,
+          paddingHorizontal,
+          backgroundColor: tileColors.background,
+          borderColor: tileColors.outline,
+        },
       ]}
     >
       {isDial && (
@@ -62,12 +77,13 @@ export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: G
           size={{ width: frame.width - 2 * DIAL_MARGIN, height: gaugeHeight }}
         />
       )}
-      <TileCaption content={content} tileColors={tileColors} />
+      <TileCaption content={content} tileColors={tileColors} scale={scale} />
       {!isDial && (
         <BarGauge
           content={content}
           tileColors={tileColors}
-          size={{ width: frame.width - 2 * (HORIZONTAL_PADDING + OUTLINE_WIDTH), height: gaugeHeight }}
+          scale={scale}
+          size={{ width: frame.width - 2 * (paddingHorizontal + OUTLINE_WIDTH), height: gaugeHeight }}
         />
       )}
     </Touchable>
@@ -77,7 +93,6 @@ export function GaugeTile({ channelKey, frame, isDial, onPress, onLongPress }: G
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
-    paddingHorizontal: HORIZONTAL_PADDING,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: LAYOUT.cardRadius,
     userSelect: 'none',

@@ -15,9 +15,10 @@ interface SegmentBarProps {
   content: TileContent;
   tileColors: TileColors;
   width: number;
+  scale: number;
 }
 
-export function SegmentBar({ content, tileColors, width }: SegmentBarProps): ReactNode {
+export function SegmentBar({ content, tileColors, width, scale }: SegmentBarProps): ReactNode {
   const { originFraction, valueFraction, thresholdFraction } = content;
   const easedFraction = useEasedFraction(valueFraction ?? originFraction);
   // A transform, unlike a width, needs no layout pass per animation frame.
@@ -30,21 +31,22 @@ export function SegmentBar({ content, tileColors, width }: SegmentBarProps): Rea
       ],
     };
   });
-  const segmentPitch = (width + SEPARATOR_WIDTH) / Math.round(width / NOMINAL_SEGMENT_PITCH);
+  const segmentPitch = (width + SEPARATOR_WIDTH) / Math.round(width / (NOMINAL_SEGMENT_PITCH * scale));
+  const height = BAR_HEIGHT * scale;
 
   return (
-    <View style={{ width, height: BAR_HEIGHT, backgroundColor: tileColors.unlitSegment }}>
+    <View style={{ width, height, backgroundColor: tileColors.unlitSegment }}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: tileColors.litSegment }, litStyle]}
       />
-      <Svg width={width} height={BAR_HEIGHT + 2} style={styles.separators}>
+      <Svg width={width} height={height + 2} style={styles.separators}>
         <Line
           x1={0}
           x2={width}
           y1="50%"
           y2="50%"
           stroke={tileColors.background}
-          strokeWidth={BAR_HEIGHT + 2}
+          strokeWidth={height + 2}
           strokeDasharray={[SEPARATOR_WIDTH, segmentPitch - SEPARATOR_WIDTH]}
           strokeDashoffset={SEPARATOR_WIDTH}
         />
@@ -63,5 +65,5 @@ export function SegmentBar({ content, tileColors, width }: SegmentBarProps): Rea
 
 const styles = StyleSheet.create({
   separators: { position: 'absolute', top: -1 },
-  threshold: { position: 'absolute', top: -4, bottom: -4, width: 2 },
+  threshold: { position: 'absolute', top: -2, bottom: -3, width: 2 },
 });

@@ -13,17 +13,19 @@ export const CAPTION_HEIGHT = 16;
 interface TileCaptionProps {
   content: TileContent;
   tileColors: TileColors;
+  scale: number;
 }
 
-export function TileCaption({ content, tileColors }: TileCaptionProps): ReactNode {
+export function TileCaption({ content, tileColors, scale }: TileCaptionProps): ReactNode {
   const { label, peakText, state } = content;
+  const fontStyle = { fontSize: 12 * scale, lineHeight: 14 * scale };
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height: CAPTION_HEIGHT * scale }]}>
       {state !== 'normal' && (
         <Icon
           icon={state === 'alert' ? OctagonAlert : TriangleAlert}
           color={tileColors.valueToken}
-          size={15}
+          size={15 * scale}
         />
       )}
       <AppText
@@ -31,7 +33,7 @@ export function TileCaption({ content, tileColors }: TileCaptionProps): ReactNod
         color={tileColors.labelToken}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        style={styles.label}
+        style={[styles.label, fontStyle]}
       >
         {label}
       </AppText>
@@ -40,7 +42,7 @@ export function TileCaption({ content, tileColors }: TileCaptionProps): ReactNod
           variant="caption"
           color={tileColors.labelToken}
           maxFontSizeMultiplier={1.1}
-          style={styles.peak}
+          style={[styles.peak, fontStyle]}
         >
           {peakText}
         </AppText>
@@ -50,7 +52,7 @@ export function TileCaption({ content, tileColors }: TileCaptionProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { height: CAPTION_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flex: 1 },
-  peak: { fontSize: 12, lineHeight: 14, fontVariant: ['tabular-nums'] },
+  peak: { fontVariant: ['tabular-nums'] },
 });

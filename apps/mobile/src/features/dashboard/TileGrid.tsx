@@ -7,7 +7,7 @@ import { useShowToast } from '../../ui/Toast';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
 import { usePreference } from '../preferences/usePreference';
 import { GaugeTile } from './GaugeTile';
-import { DIAL_COUNT, getTileFrames, type Size, type TileArrangement } from './tileLayout';
+import { DIAL_COUNT, getTileFrames, getTileScale, type Size, type TileArrangement } from './tileLayout';
 
 export function TileGrid({ arrangement }: { arrangement: TileArrangement }): ReactNode {
   const tileOrder = usePreference('tileOrder');
@@ -16,6 +16,7 @@ export function TileGrid({ arrangement }: { arrangement: TileArrangement }): Rea
   const windowSize = useWindowDimensions();
   const [gridSize, setGridSize] = useState<Size | null>(null);
   const frames = getTileFrames(tileOrder.length, gridSize ?? windowSize, arrangement);
+  const scale = getTileScale(frames);
 
   function updateGridSize({ width, height }: Size): void {
     // A hidden tab reports an empty layout.
@@ -39,6 +40,7 @@ export function TileGrid({ arrangement }: { arrangement: TileArrangement }): Rea
               key={channelKey}
               channelKey={channelKey}
               frame={frame}
+              scale={scale}
               isDial={index < DIAL_COUNT}
               onPress={showEditHint}
               onLongPress={openTileEditor}

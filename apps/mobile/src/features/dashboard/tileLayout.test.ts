@@ -1,4 +1,4 @@
-import { getTileFrames } from './tileLayout';
+import { getTileFrames, getTileScale } from './tileLayout';
 
 const GRID_SIZE = { width: 392, height: 592 };
 const TILE_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
@@ -23,6 +23,19 @@ it.each([
   const offsets = getTileFrames(10, GRID_SIZE, arrangement).map(({ left }) => left);
 
   expect(new Set(offsets)).toEqual(new Set(expectedOffsets));
+});
+
+it.each([
+  { device: 'phone', size: { width: 365, height: 600 }, arrangement: 'stacked', expectedScale: 1 },
+  { device: 'tablet', size: { width: 1_152, height: 625 }, arrangement: 'stackedWide', expectedScale: 1.4 },
+] as const)('scales the captions by $expectedScale on a $device', ({ size, arrangement, expectedScale }) => {
+  expect(getTileScale(getTileFrames(8, size, arrangement))).toBeCloseTo(expectedScale, 1);
+});
+
+it('limits the height of the dials on a tablet in portrait', () => {
+  const [dialFrame] = getTileFrames(8, { width: 792, height: 985 }, 'stackedWide');
+
+  expect(dialFrame).toMatchObject({ width: 392, height: 472 });
 });
 
 it('adds a column when the system bars of a phone in landscape leave too little height', () => {

@@ -1,3 +1,4 @@
+import { clampValue } from '@engine-telemetry/core/format/numbers';
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 
 export const DIAL_COUNT = 2;
@@ -17,9 +18,14 @@ export interface TileFrame extends Size {
 
 /** The height of the dial row as a multiple of another row's height. */
 const DIAL_ROW_WEIGHTS = { stacked: 1.55, stackedWide: 2.6 };
+const MAX_DIAL_HEIGHT_PER_WIDTH = 1.2;
 
 /** Below this a value is unreadable, and Android throws once its computed font size reaches 0. */
 const MIN_TILE_SIZE: Size = { width: 90, height: 52 };
+
+/** The size of a bar tile on a phone, for which captions and bars are designed. */
+const BASE_TILE_SIZE: Size = { width: 180, height: 92 };
+const MAX_TILE_SCALE = 1.5;
 
 /** Divides `area` into rows of `columnCount` frames. The frames of an incomplete last row share its width. */
 function divideArea(area: TileFrame, tileCount: number, columnCount: number): TileFrame[] {
@@ -53,14 +59,25 @@ function arrangeTiles(tileCount: number, gridSize: Size, arrangement: TileArrang
   }
 
   const columnCount = arrangement === 'stacked' ? 2 : 4;
-  // With a single row below them, a phone has room for one dial above the other.
-  const dialRowCount = arrangement === 'stacked' && barCount <= columnCount ? DIAL_COUNT : 1;
+  // With a single row below them, a portrait window has room for one dial above the other.
+  const dialRowCount = area.height > area.width && barCount <= columnCount ? DIAL_COUNT : 1;
   const dialWeight = DIAL_ROW_WEIGHTS[arrangement] * dialRowCount;
-  const dialHeight = (area.height * dialWeight) / (dialWeight + Math.ceil(barCount / columnCount));
+  const weightedHeight = (area.height * dialWeight) / (dialWeight + Math.ceil(barCount / columnCount));
+  const maxDialRowHeight = (area.width / DIAL_COUNT) * MAX_DIAL_HEIGHT_PER_WIDTH;
+  const dialHeight = dialRowCount === 1 ? Math.min(weightedHeight, maxDialRowHeight) : weightedHeight;
   return [
     ...divideArea({ ...area, height: dialHeight }, DIAL_COUNT, DIAL_COUNT / dialRowCount),
     ...divideArea({ ...area, top: dialHeight, height: area.height - dialHeight }, barCount, columnCount),
   ];
+}
+
+/** Returns the factor by which the captions and bars of all tiles grow. The smallest of `frames` limits it. */
+export function getTileScale(frames: readonly Size[]): number {
+  const scales = frames.flatMap(({ width, height }) => [
+    width / BASE_TILE_SIZE.width,
+    height / BASE_TILE_SIZE.height,
+  ]);
+  return clampValue(Math.min(...scales), 1, MAX_TILE_SCALE);
 }
 
 function isReadable({ width, height }: Size): boolean {

@@ -52,6 +52,7 @@ export function OwnDriveDetail({ detail }: { detail: DriveDetail & { drive: Stor
             {drive.state === 'interrupted' && (
               <Notice
                 icon={CirclePause}
+                tone="warning"
                 title="Interrupted"
                 message="Recorded up to the moment the app closed."
               />

@@ -15,7 +15,7 @@ export function SampleNotices({ loader }: { loader: SampleLoader }): ReactNode {
     <>
       {error !== null && (
         <LoadErrorNotice
-          title="Couldn’t load the details"
+          title="Couldn't load the details"
           message="Until they load, the chart is only an outline and some values are missing."
           onRetry={() => void loader.start()}
         />

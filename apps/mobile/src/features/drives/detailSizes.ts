@@ -18,11 +18,12 @@ const MIN_TILE_COLUMN_COUNT = 2;
 /** Keeps a rounding error from wrapping the last tile of a row. */
 const ROUNDING_TOLERANCE = 0.5;
 const NO_ROUTE_HEIGHT = 48;
-const MIN_LANE_HEIGHT = 52;
+const TOOLBAR_HEIGHT = LAYOUT.minTouchSize;
+const MIN_LANE_HEIGHT = 48;
 const MAX_LANE_HEIGHT = 180;
 const MIN_DEFAULT_LANE_COUNT = 4;
 const MAX_DEFAULT_LANE_COUNT = 7;
-const DEFAULT_LANE_HEIGHT = 72;
+const DEFAULT_LANE_HEIGHT = 64;
 
 interface DetailSizes {
   mapHeight: number;
@@ -32,7 +33,7 @@ interface DetailSizes {
 }
 
 export function getMapHeight({ isSplit, contentWidth, visibleHeight }: PaneLayout): number {
-  const maxHeightFraction = isSplit ? 0.45 : 0.21;
+  const maxHeightFraction = isSplit ? 0.45 : 0.19;
   return Math.round(Math.min(contentWidth * 0.6, visibleHeight * maxHeightFraction));
 }
 
@@ -48,9 +49,9 @@ export function getDetailSizes(layout: PaneLayout, overview: DriveOverview, font
   const mapHeight = getMapHeight(layout);
   const routeCardHeight = overview.route.length > 0 ? mapHeight : NO_ROUTE_HEIGHT;
   const otherContentHeight = layout.isSplit
-    ? LAYOUT.minTouchSize + LAYOUT.screenPadding
+    ? LAYOUT.screenPadding
     : routeCardHeight + panelHeight + 3 * LAYOUT.gap;
-  const chartFrameHeight = CHART_CARD_TOP_PADDING + AXIS_HEIGHT + STRIP_HEIGHT;
+  const chartFrameHeight = CHART_CARD_TOP_PADDING + AXIS_HEIGHT + STRIP_HEIGHT + TOOLBAR_HEIGHT;
   return {
     mapHeight,
     tileWidth: getTileWidth(columnCount),
@@ -67,9 +68,6 @@ export function getDefaultLaneCount({ availableLanesHeight }: DetailSizes): numb
 }
 
 export function getLanesHeight({ availableLanesHeight }: DetailSizes, laneCount: number): number {
-  return clampValue(
-    availableLanesHeight,
-    laneCount * MIN_LANE_HEIGHT,
-    Math.max(laneCount, 1) * MAX_LANE_HEIGHT,
-  );
+  if (laneCount === 0) return availableLanesHeight;
+  return clampValue(availableLanesHeight, laneCount * MIN_LANE_HEIGHT, laneCount * MAX_LANE_HEIGHT);
 }

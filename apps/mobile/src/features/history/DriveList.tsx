@@ -9,10 +9,10 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } fro
 import { useServices } from '../../services/ServicesContext';
 import { Section } from '../../ui/Section';
 import { useTheme } from '../../ui/theme';
+import { useColumnCount } from '../../ui/useColumnCount';
 import { DriveCard } from './DriveCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
-const MIN_TWO_COLUMN_WIDTH = 720;
 const MIN_WIDE_CARD_WIDTH = 560;
 
 interface DriveListProps<Item> {
@@ -46,7 +46,7 @@ export function DriveList<Item extends ListedDrive>({
   const { clock } = useServices();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const columnCount = width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const columnCount = useColumnCount();
   // A number is the start of a day. Its heading is formatted only when it is visible.
   const rows = useMemo(
     () => splitDrivesByDay(drives).flatMap((day) => [day.dayStartedAt, ...day.drives]),

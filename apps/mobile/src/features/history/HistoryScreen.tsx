@@ -12,6 +12,7 @@ import { LoadingView } from '../../ui/LoadingView';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { StateView } from '../../ui/StateView';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { useIsSignedIn } from '../account/useAccount';
 import { DriveActionSheet } from '../driveActions/DriveActionSheet';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
@@ -32,6 +33,7 @@ export function HistoryScreen(): ReactNode {
   const { syncEngine } = useRuntime();
   const isSignedIn = useIsSignedIn();
   const runIfParked = useParkedGuard();
+  const isLandscapePhone = useIsLandscapePhone();
   const vehicles = useVehicles().data ?? [];
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const [driveToDelete, setDriveToDelete] = useState<StoredDrive | null>(null);
@@ -55,11 +57,14 @@ export function HistoryScreen(): ReactNode {
     />
   );
 
+  const filter = vehicles.length > 0 && (
+    <VehicleFilter vehicles={vehicles} vehicleId={vehicle?.id ?? null} onSelect={selectVehicle} />
+  );
+  const headerFilter = isLandscapePhone && <View style={styles.headerFilter}>{filter}</View>;
+
   return (
-    <Screen header={<TitleHeader title="History" />} isScrollable={false} isFullWidth>
-      {vehicles.length > 0 && (
-        <VehicleFilter vehicles={vehicles} vehicleId={vehicle?.id ?? null} onSelect={selectVehicle} />
-      )}
+    <Screen header={<TitleHeader title="History" actions={headerFilter} />} isScrollable={false} isFullWidth>
+      {!isLandscapePhone && filter}
       {drives.isPending && <LoadingView label="Loading drives…" />}
       {drives.isError && (
         <LoadErrorView title="Couldn't read your drives" onRetry={() => void drives.refetch()} />
@@ -92,4 +97,7 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: LAYOUT.gap } });
+const styles = StyleSheet.create({
+  headerFilter: { maxWidth: '75%' },
+  notices: { gap: LAYOUT.gap, paddingTop: 2 },
+});

@@ -11,6 +11,7 @@ export function NotFoundScreen(): ReactNode {
       <StateView
         icon={Unlink}
         title="This link doesn't open anything"
+        message="It may be incomplete, or meant for a newer version of the app."
         action={{ label: 'Go to dashboard', onPress: () => router.replace('/') }}
       />
     </Screen>

@@ -20,6 +20,7 @@ export function ConnectScreen(): ReactNode {
   const savePreferences = useSavePreferences();
   const isWideLayout = useIsWideLayout();
   const rememberedInterface = useConnectionState((state) => state.rememberedInterface);
+  const isUnsupported = useConnectionState((state) => state.adapterState === 'unsupported');
   const [isChoosingVehicle, setIsChoosingVehicle] = useState(false);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
@@ -32,6 +33,7 @@ export function ConnectScreen(): ReactNode {
     return <PairedScreen storedInterface={rememberedInterface} />;
   }
 
+  const skipPairing = (): void => savePreferences({ hasCompletedSetup: true }, navigateBack);
   const buttonStyle = isWideLayout && styles.rowButton;
   const footer = (
     <View style={[styles.footer, isWideLayout && styles.footerRow]}>
@@ -41,17 +43,15 @@ export function ConnectScreen(): ReactNode {
         onPress={() => setIsHelpOpen(true)}
         style={buttonStyle}
       />
-      <Button
-        label="Not now"
-        variant="plain"
-        onPress={() => savePreferences({ hasCompletedSetup: true }, navigateBack)}
-        style={buttonStyle}
-      />
+      <Button label="Not now" variant="plain" onPress={skipPairing} style={buttonStyle} />
     </View>
   );
 
   return (
-    <Screen header={<TitleHeader title="Connect" />} footer={footer}>
+    <Screen
+      header={<TitleHeader title="Connect" />}
+      footer={isUnsupported ? <Button label="Continue" onPress={skipPairing} /> : footer}
+    >
       <BluetoothGate>
         <PairingView onPaired={handlePaired} />
       </BluetoothGate>

@@ -7,11 +7,13 @@ import { Button } from '../../ui/Button';
 import { navigateBack } from '../../ui/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { InterfaceVehiclePicker } from '../connection/InterfaceVehiclePicker';
 import { ScanRings } from './ScanRings';
 
 /** The last step of pairing an interface that has no vehicle. */
 export function PairedScreen({ storedInterface }: { storedInterface: StoredInterface }): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen
       header={<TitleHeader title="Connected" />}
@@ -21,7 +23,7 @@ export function PairedScreen({ storedInterface }: { storedInterface: StoredInter
         {storedInterface.displayName} will connect by itself from now on, and each drive is filed under its
         car.
       </AppText>
-      <ScanRings icon={Check} color="success" />
+      {!isShortWindow && <ScanRings icon={Check} color="success" />}
       <InterfaceVehiclePicker storedInterface={storedInterface} onAssigned={navigateBack} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { clampValue } from '@engine-telemetry/core/format/numbers';
 import { applyOpacity, type ColorToken } from '@engine-telemetry/core/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactNode } from 'react';
@@ -6,10 +7,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 
 import { Icon } from '../../ui/Icon';
 import { useTheme } from '../../ui/theme';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
 
+const MIN_DIAMETER = 140;
 const MAX_DIAMETER = 210;
-const MAX_WINDOW_HEIGHT_RATIO = 0.24;
+const WINDOW_HEIGHT_RATIO = 0.24;
 const PULSE_DURATION_MS = 2_200;
 const RINGS = [
   { diameterRatio: 1, fillOpacity: 0.04, borderOpacity: 0.14 },
@@ -38,11 +39,7 @@ function PulseRing({ color }: { color: string }): ReactNode {
 export function ScanRings({ icon, color = 'accent', isPulsing = false }: ScanRingsProps): ReactNode {
   const ringColor = useTheme().colors[color];
   const windowHeight = useWindowDimensions().height;
-  const isShortWindow = useIsShortWindow();
-  // The rings would push the next step out of view.
-  if (isShortWindow) return null;
-
-  const diameter = Math.min(MAX_DIAMETER, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
+  const diameter = clampValue(windowHeight * WINDOW_HEIGHT_RATIO, MIN_DIAMETER, MAX_DIAMETER);
   return (
     <View aria-hidden style={[styles.container, { width: diameter, height: diameter }]}>
       {RINGS.map(({ diameterRatio, fillOpacity, borderOpacity }) => (

@@ -8,6 +8,7 @@ import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { StateView } from '../../ui/StateView';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import type { ScanResult } from '../connection/scanner';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { OtherDevices } from './OtherDevices';
@@ -18,6 +19,7 @@ import { useScan } from './useScan';
 export function ScanView({ onSelect }: { onSelect: (result: ScanResult) => void }): ReactNode {
   const { scanner } = useRuntime().connection;
   const { results, hasTimedOut, hasFailed } = useScan();
+  const isShortWindow = useIsShortWindow();
   const recognizedResults = results.filter(({ isRecognized }) => isRecognized);
   const otherResults = results.filter(({ isRecognized }) => !isRecognized);
   const foundCount = recognizedResults.length;
@@ -36,7 +38,7 @@ export function ScanView({ onSelect }: { onSelect: (result: ScanResult) => void 
   return (
     <ParkedOnly>
       <AppText color="textSecondary">Turn the ignition on, then choose your interface.</AppText>
-      <ScanRings icon={Bluetooth} isPulsing />
+      {!isShortWindow && <ScanRings icon={Bluetooth} isPulsing />}
       <Section title={foundCount === 0 ? 'Scanning' : `Scanning · ${foundCount} found`}>
         {recognizedResults.map((result) => (
           <ScanResultRow key={result.id} result={result} onSelect={onSelect} />

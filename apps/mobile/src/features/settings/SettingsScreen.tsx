@@ -9,6 +9,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 
+import { Columns } from '../../ui/Columns';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -40,47 +41,51 @@ export function SettingsScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<TitleHeader title="Settings" />}>
+    <Screen header={<TitleHeader title="Settings" />} isFullWidth>
       <ParkedOnly>
         <AccountRow />
-        <Section title="Driving">
-          <RowGroup>
-            <LinkRow
-              href="/settings/alerts"
-              icon={Bell}
-              label="Alerts"
-              value={`${formatThreshold('oilTemp')} · ${formatThreshold('coolantTemp')}`}
-            />
-            <AutomaticRecordingRow />
-            <RecordRouteRow />
-          </RowGroup>
-        </Section>
-        <Section title="Display">
-          <RowGroup>
-            <LinkRow href="/tiles" icon={LayoutGrid} label="Dashboard tiles" />
-            <LinkRow
-              href="/settings/units"
-              icon={Ruler}
-              label="Units"
-              value={`${UNIT_SYSTEMS[units.unitSystem].label} · ${units.pressureUnit}`}
-            />
-            <LinkRow
-              href="/settings/appearance"
-              icon={SunMoon}
-              label="Appearance"
-              value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}
-            />
-          </RowGroup>
-        </Section>
-        <Section title="Device">
-          <RowGroup>
-            <LinkRow href="/settings/interface" icon={Bluetooth} label="Interface" value={interfaceName} />
-            <LinkRow href="/settings/diagnostics" icon={Activity} label="Diagnostics" />
-            <StorageRow />
-            <MonitoringRow />
-            <LinkRow href="/settings/about" icon={Info} label="About" />
-          </RowGroup>
-        </Section>
+        <Columns>
+          <>
+            <Section title="Driving">
+              <RowGroup>
+                <LinkRow
+                  href="/settings/alerts"
+                  icon={Bell}
+                  label="Alerts"
+                  value={`${formatThreshold('oilTemp')} · ${formatThreshold('coolantTemp')}`}
+                />
+                <AutomaticRecordingRow />
+                <RecordRouteRow />
+              </RowGroup>
+            </Section>
+            <Section title="Display">
+              <RowGroup>
+                <LinkRow href="/tiles" icon={LayoutGrid} label="Dashboard tiles" />
+                <LinkRow
+                  href="/settings/units"
+                  icon={Ruler}
+                  label="Units"
+                  value={`${UNIT_SYSTEMS[units.unitSystem].label} · ${units.pressureUnit}`}
+                />
+                <LinkRow
+                  href="/settings/appearance"
+                  icon={SunMoon}
+                  label="Appearance"
+                  value={APPEARANCE_OPTIONS.find((option) => option.value === appearance)?.label}
+                />
+              </RowGroup>
+            </Section>
+          </>
+          <Section title="Device">
+            <RowGroup>
+              <LinkRow href="/settings/interface" icon={Bluetooth} label="Interface" value={interfaceName} />
+              <LinkRow href="/settings/diagnostics" icon={Activity} label="Diagnostics" />
+              <StorageRow />
+              <MonitoringRow />
+              <LinkRow href="/settings/about" icon={Info} label="About" />
+            </RowGroup>
+          </Section>
+        </Columns>
       </ParkedOnly>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -41,6 +42,7 @@ function StorageContent(): ReactNode {
         icon={HardDrive}
         title="No drives on this phone"
         message="Recorded drives show here with their size. You are warned above 1 GB."
+        action={{ label: 'Go to dashboard', onPress: () => router.navigate('/') }}
       />
     );
   }

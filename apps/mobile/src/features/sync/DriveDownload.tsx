@@ -39,6 +39,7 @@ function RunningDownload({ drive }: { drive: StoredDrive }): ReactNode {
     ) : (
       <StateView
         icon={CloudOff}
+        iconColor="warning"
         title="You're offline"
         message="This drive is stored online. It downloads once you're connected."
         action={action}

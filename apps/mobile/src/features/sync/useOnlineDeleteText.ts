@@ -4,11 +4,11 @@ import { useIsOnline } from './useIsOnline';
 const DELETE_TEXTS = {
   drive: {
     effect: 'Its online copy and its share links are deleted too.',
-    remainingAccess: 'Its links still work, and people with access can still see it,',
+    remainingAccess: 'Until then, anyone with a link or access can still see it.',
   },
   vehicle: {
     effect: 'Its online copy is deleted too, and everyone you invited loses access.',
-    remainingAccess: 'They still have access',
+    remainingAccess: 'Until then, they still have access.',
   },
 };
 
@@ -22,6 +22,7 @@ export function useOnlineDeleteText(
   if (!hasOnlineCopy) return null;
 
   const { effect, remainingAccess } = DELETE_TEXTS[kind];
-  if (userId !== ownerId) return `${effect} ${remainingAccess} until its owner signs in on this phone.`;
-  return isOnline ? effect : `${effect} ${remainingAccess} until this phone is back online.`;
+  if (userId !== ownerId)
+    return `${effect} That happens once its owner signs in on this phone. ${remainingAccess}`;
+  return isOnline ? effect : `${effect} That happens once this phone is back online. ${remainingAccess}`;
 }

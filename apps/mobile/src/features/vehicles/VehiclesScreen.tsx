@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
+import { Columns } from '../../ui/Columns';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { LoadErrorView } from '../../ui/LoadErrorView';
@@ -24,8 +25,15 @@ function VehicleList({ onAdd }: { onAdd: () => void }): ReactNode {
   if (query.isPending) return <LoadingView label="Loading vehicles…" />;
   if (query.isError)
     return <LoadErrorView title="Couldn't load your vehicles" onRetry={() => void query.refetch()} />;
-  if (query.data.length > 0)
-    return query.data.map((vehicle) => <VehicleCard key={vehicle.id} vehicle={vehicle} />);
+  if (query.data.length > 0) {
+    return (
+      <Columns>
+        {query.data.map((vehicle) => (
+          <VehicleCard key={vehicle.id} vehicle={vehicle} />
+        ))}
+      </Columns>
+    );
+  }
 
   return (
     <StateView
@@ -44,7 +52,7 @@ export function VehiclesScreen(): ReactNode {
   const addButton = <IconButton icon={Plus} label="Add vehicle" color="accent" onPress={openNewVehicle} />;
 
   return (
-    <Screen header={<TitleHeader title="Vehicles" actions={addButton} />}>
+    <Screen header={<TitleHeader title="Vehicles" actions={addButton} />} isFullWidth>
       <PendingDeletesNotice />
       <VehicleList onAdd={openNewVehicle} />
       {isSignedIn && (

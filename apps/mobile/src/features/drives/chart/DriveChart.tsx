@@ -15,7 +15,7 @@ import { OverviewStrip } from './OverviewStrip';
 const NO_LANES_TEXT = { title: 'Nothing on the chart', message: 'Tap a value to see it over time.' };
 const NO_ENGINE_DATA_TEXT = {
   title: 'No engine data',
-  message: 'The interface sent no values during this drive.',
+  message: 'The interface sent no values. Check Diagnostics in Settings before your next drive.',
 };
 
 function LoadProgress({ loader }: { loader: SampleLoader }): ReactNode {
@@ -23,7 +23,7 @@ function LoadProgress({ loader }: { loader: SampleLoader }): ReactNode {
   if (fraction === 1) return null;
   return (
     <View style={styles.progress}>
-      <ProgressBar label="Loading the drive’s details" fraction={fraction} />
+      <ProgressBar label="Loading the drive's details" fraction={fraction} />
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function ComparePullsView({ driveId, source }: { driveId: string; source:
         <StateView
           icon={CircleAlert}
           iconColor="danger"
-          title="Couldn’t load the pulls"
+          title="Couldn't load the pulls"
           message="If it happens again, the drive may no longer be available."
           action={{ label: 'Try again', onPress: () => void refetch() }}
         />

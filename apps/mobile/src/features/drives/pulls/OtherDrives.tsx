@@ -33,7 +33,7 @@ function DrivePullsSheet({
   return (
     <Sheet title={drive.name} message="Choose the pulls to compare." onClose={onClose}>
       {isPending && <LoadingView label="Loading pulls…" />}
-      {isError && <LoadErrorNotice title="Couldn’t load its pulls" onRetry={() => void refetch()} />}
+      {isError && <LoadErrorNotice title="Couldn't load its pulls" onRetry={() => void refetch()} />}
       {data && <PullList pulls={data.pulls} {...selection} />}
       <Button label="Done" onPress={onClose} />
     </Sheet>
@@ -48,13 +48,13 @@ export function OtherDrives({ source, drive, slots, onToggle }: DrivePickerProps
 
   if (isPending) return <LoadingView label="Looking for other drives…" />;
   if (isError)
-    return <LoadErrorNotice title="Couldn’t load the other drives" onRetry={() => void refetch()} />;
+    return <LoadErrorNotice title="Couldn't load the other drives" onRetry={() => void refetch()} />;
   if (drives.length === 0) {
     return (
       <Card>
         <AppText color="textSecondary">
           {drive.vehicleId === null
-            ? 'Assign this drive to a vehicle to compare it with that vehicle’s other drives.'
+            ? "Assign this drive to a vehicle to compare it with that vehicle's other drives."
             : 'No other drive of this vehicle has a full-throttle pull yet.'}
         </AppText>
       </Card>

@@ -79,7 +79,7 @@ export function PullChartPanes({ source, slots, onToggle, children }: PullChartP
       layout={layout}
       beforeChart={
         retryFailedReads !== null && (
-          <LoadErrorNotice title="Couldn’t load every pull" onRetry={retryFailedReads} />
+          <LoadErrorNotice title="Couldn't load every pull" onRetry={retryFailedReads} />
         )
       }
       chart={<ChartCard>{renderPlot()}</ChartCard>}
