@@ -16,6 +16,7 @@ const SCREENSHOT_VARIANTS = [
   { name: 'small-phone', width: 360, height: 640, colorScheme: 'dark', hasLongContent: true },
   { name: 'landscape', width: 800, height: 372, colorScheme: 'light', hasLongContent: true },
   { name: 'tablet', width: 1180, height: 820, colorScheme: 'dark', hasLongContent: false },
+  { name: 'tablet-portrait', width: 820, height: 1180, colorScheme: 'light', hasLongContent: false },
   { name: 'web-laptop', width: 1440, height: 924, colorScheme: 'dark', hasLongContent: false },
   { name: 'web-laptop-light', width: 1280, height: 800, colorScheme: 'light', hasLongContent: true },
   { name: 'web-phone', width: 360, height: 740, colorScheme: 'dark', hasLongContent: true },
@@ -41,7 +42,11 @@ export default defineConfig({
       name: `screenshots-${name}`,
       testDir: 'screenshots',
       ...(name.startsWith('web') ? { testMatch: 'web*.spec.ts' } : { testIgnore: 'web*.spec.ts' }),
-      use: { ...options, viewport: { width, height }, deviceScaleFactor: width < 1000 ? 2 : 1 },
+      use: {
+        ...options,
+        viewport: { width, height },
+        deviceScaleFactor: Math.max(width, height) < 1000 ? 2 : 1,
+      },
     })),
   ],
   webServer: runningPreviewUrl

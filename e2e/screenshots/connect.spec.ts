@@ -3,7 +3,10 @@ import { expect } from '@playwright/test';
 import { JSON_LOGGER, SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
 import { phoneTest as test } from '../support/phoneTest';
 
-test.beforeEach(({ phone }) => phone.launchApp({ preferences: { hasCompletedSetup: false } }));
+test.beforeEach(async ({ page, phone }) => {
+  await page.clock.install();
+  await phone.launchApp({ preferences: { hasCompletedSetup: false } });
+});
 
 test('first pairing', async ({ page, captureScreen }) => {
   await expect(page.getByText('Scanning · 2 found')).toBeVisible();
@@ -39,6 +42,7 @@ test('an interface out of range', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('Connecting to')).toBeVisible();
   await captureScreen('connect-connecting');
 
+  await page.clock.fastForward(15_000);
   await expect(page.getByText("Couldn't connect")).toBeVisible();
   await captureScreen('connect-failed');
 
@@ -46,6 +50,7 @@ test('an interface out of range', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('Looking for interfaces')).toBeVisible();
   await captureScreen('connect-scanning');
 
+  await page.clock.fastForward(10_000);
   await expect(page.getByText('No interface found')).toBeVisible();
   await captureScreen('connect-none-found');
 

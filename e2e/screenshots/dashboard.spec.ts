@@ -56,6 +56,7 @@ test('dashboard', async ({ page, phone, captureState, hasLongContent }) => {
   await setSimulatorState(phone, { isSendingFrames: true });
   await expect(page.getByText(/^min /)).toBeVisible();
   await overrideChannels(phone, LIVE_VALUES);
+  await expect(page.getByText('11.8')).toBeVisible();
   await captureState('dashboard-live', '5840');
 
   await page.getByRole('button', { name: /^RPM/ }).click();
@@ -66,6 +67,8 @@ test('dashboard', async ({ page, phone, captureState, hasLongContent }) => {
   await overrideChannels(phone, { oilTemp: 122, coolantTemp: 101 });
   await expect(page.getByRole('button', { name: /^Oil temp.*alert/ })).toBeVisible();
   await captureState('dashboard-alert', 'Tap to silence');
+  await phone.pressButton(/^RPM/);
+  await captureState('dashboard-alert-over-hint', 'Parked only');
 
   await setSimulatorState(phone, { isSendingFrames: false });
   await captureState('dashboard-lost', 'Lost');
@@ -88,4 +91,8 @@ test('dashboard', async ({ page, phone, captureState, hasLongContent }) => {
   await setTiles(EIGHT_TILES);
   await phone.runInApp(({ services }) => services.bluetoothAdapter.setAdapterState('off'));
   await captureState('dashboard-bluetooth-off', 'Bluetooth is off');
+  await phone.runInApp(({ services }) =>
+    services.bluetoothAdapter.permissionStore.setState({ status: 'denied' }),
+  );
+  await captureState('dashboard-bluetooth-denied', 'Bluetooth not allowed');
 });

@@ -107,15 +107,15 @@ test('drive detail and pulls after a read error', async ({ page, phone, captureS
   const driveId = await storePhoneDrive(phone, { durationMs: 300_000 });
   await interceptSampleReads(phone, 'rejected');
   await phone.openRoute(`/drives/${driveId}`);
-  await expect(page.getByText('Couldn’t load the details')).toBeVisible();
+  await expect(page.getByText("Couldn't load the details")).toBeVisible();
   await captureScreen('drive-detail-read-error');
 
   await page.getByRole('button', { name: /Compare pulls/ }).click();
-  await expect(page.getByText('Couldn’t load every pull')).toBeVisible();
+  await expect(page.getByText("Couldn't load every pull")).toBeVisible();
   await captureScreen('compare-pulls-read-error');
 
   await phone.openRoute('/drives/other/pulls');
-  await expect(page.getByText('Couldn’t load the pulls')).toBeVisible();
+  await expect(page.getByText("Couldn't load the pulls")).toBeVisible();
   await captureScreen('compare-pulls-unavailable');
 });
 

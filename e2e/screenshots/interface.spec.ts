@@ -47,13 +47,14 @@ test('diagnostics', async ({ page, phone, captureScreen }) => {
 
   // The graph fills in real time.
   await rememberInterface(phone);
-  await page.waitForTimeout(12_000);
+  await page.waitForTimeout(4_000);
   await setSimulatorState(phone, { isSendingFrames: false });
   await expect(page.getByText('The interface sent no data')).toBeVisible();
   await captureScreen('diagnostics-silent');
 
   await setSimulatorState(phone, { isSendingFrames: true });
-  await page.waitForTimeout(8_000);
+  await expect(page.getByText('Engine data is arriving')).toBeVisible();
+  await page.waitForTimeout(3_000);
   await captureScreen('diagnostics');
 
   await phone.runInApp(({ services }) => services.bluetoothAdapter.setAdapterState('off'));

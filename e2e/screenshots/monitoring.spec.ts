@@ -4,8 +4,7 @@ import { phoneTest as test } from '../support/phoneTest';
 
 test('crashed screen', async ({ page, phone, captureScreen }) => {
   await phone.launchApp();
-  // Only a development bundle has this overlay.
-  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
+  await phone.hideErrorOverlay();
   await phone.runInApp(({ services }) => {
     services.metricsReporter = undefined;
   });

@@ -6,12 +6,26 @@ import { buildDriveUpload } from '../../apps/server/dev/buildDriveUpload';
 import { launchSignedInPhone } from '../support/launchSignedInPhone';
 import { LONG_VEHICLE_NAME } from '../support/longContent';
 import { storePhoneDrive } from '../support/phoneDrives';
-import { setOnline } from '../support/phoneState';
+import { setOnline, storePhoneVehicle } from '../support/phoneState';
 import { phoneTest } from '../support/phoneTest';
 import { serverTest } from '../support/serverTest';
 
 const HOUR_MS = 3_600_000;
 const LONG_EMAIL = 'service.department@northamptonshire-performance.example.com';
+const FOREIGN_OWNERS = [
+  {
+    name: 'only-on-phone',
+    ownerId: null,
+    vehicleText: 'only on this phone',
+    driveText: 'Not in your account',
+  },
+  {
+    name: 'other-account',
+    ownerId: 'other',
+    vehicleText: 'belongs to another',
+    driveText: 'In another account',
+  },
+];
 
 const test = mergeTests(phoneTest, serverTest).extend({
   vehicle: async ({ owner, hasLongContent }, provideFixture) => {
@@ -68,6 +82,32 @@ test('vehicle access before the vehicle has synced', async ({
   await captureState('access-not-synced', 'It could not be uploaded.');
   await phone.runInApp(({ runtime }) => runtime.accountSession.signOut());
   await captureState('access-signed-out', 'You are signed out');
+});
+
+test('a vehicle and a drive outside the account', async ({ phone, server, owner, captureState }) => {
+  await launchSignedInPhone(phone, server, owner);
+  await setOnline(phone, false);
+  const vehicleId = await storePhoneVehicle(phone, { name: 'MX-5 Turbo' });
+  const driveId = await storePhoneDrive(phone, { vehicleId });
+
+  for (const { name, ownerId, vehicleText, driveText } of FOREIGN_OWNERS) {
+    await phone.runInApp(
+      ({ runtime }, id) =>
+        runtime.database.runTransaction(['vehicles', 'drives'], async (transaction) => {
+          await transaction.runStatement('UPDATE vehicles SET owner_id = ?', [id]);
+          await transaction.runStatement('UPDATE drives SET owner_id = ?', [id]);
+        }),
+      ownerId,
+    );
+    await phone.openRoute(`/vehicles/${vehicleId}/access`);
+    await captureState(`access-${name}`, vehicleText);
+
+    await phone.openRoute(`/drives/${driveId}`);
+    await phone.pressButton('Share');
+    await captureState(`share-${name}`, driveText);
+    await phone.page.keyboard.press('Escape');
+    await phone.pressButton('Back');
+  }
 });
 
 test('share link sheet', async ({ phone, server, owner, vehicle, captureState }) => {

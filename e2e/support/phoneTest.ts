@@ -43,7 +43,12 @@ export function createPhone(page, phonePreviewUrl, defaultPreferences = {}) {
     return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
   }
 
-  return { page, launchApp, openRoute, runInApp, pressButton, fillField };
+  /** Only a development bundle has this overlay. */
+  function hideErrorOverlay() {
+    return page.addStyleTag({ content: '#error-overlay, #error-toast { display: none !important }' });
+  }
+
+  return { page, launchApp, hideErrorOverlay, openRoute, runInApp, pressButton, fillField };
 }
 
 export const phoneTest = baseTest.extend({
