@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SERIAL_LOGGER } from '../dev/fakes/fakePeripherals';
-import { GaugeTile } from '../src/features/dashboard/GaugeTile';
+import { GaugeTile } from '../src/features/dashboard/gauges/GaugeTile';
 import { rememberInterface } from './rememberInterface';
 import { renderApp } from './renderApp';
 import { generateSerialStream, getNotifications } from './serialStream';

@@ -1,1 +1,1 @@
-export { TileEditorScreen as default } from '../../features/dashboard/TileEditorScreen';
+export { TileEditorScreen as default } from '../../features/dashboard/tileEditor/TileEditorScreen';

@@ -6,8 +6,8 @@ import { HEADER_HEIGHT } from '../../ui/ScreenHeader';
 import { useIsToastVisible } from '../../ui/Toast';
 import { AlertBanner } from '../alerts/AlertBanner';
 import { useAlertBannerTitles } from '../alerts/useAlertBannerTitles';
-import { GpsIndicator } from '../recording/GpsIndicator';
-import { RecordBar } from '../recording/RecordBar';
+import { GpsIndicator } from '../recording/controls/GpsIndicator';
+import { RecordBar } from '../recording/controls/RecordBar';
 import { ConnectionPill } from './ConnectionPill';
 import { DashboardTitle } from './DashboardTitle';
 

@@ -14,7 +14,7 @@ import { useIsScreenVisible } from '../../ui/screenVisibility';
 import { StateView } from '../../ui/StateView';
 import { MIN_LANDSCAPE_WIDTH, useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { useConnectionState } from '../connection/useConnectionState';
-import { RecordBar } from '../recording/RecordBar';
+import { RecordBar } from '../recording/controls/RecordBar';
 import { DashboardHeader } from './DashboardHeader';
 import { TileGrid } from './TileGrid';
 

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShowToast } from '../../ui/Toast';
 import { useParkedGuard } from '../parkedLock/useParkedGuard';
 import { usePreference } from '../preferences/usePreference';
-import { GaugeTile } from './GaugeTile';
+import { GaugeTile } from './gauges/GaugeTile';
 import { DIAL_COUNT, getTileFrames, getTileScale, type Size, type TileArrangement } from './tileLayout';
 
 export function TileGrid({ arrangement }: { arrangement: TileArrangement }): ReactNode {

@@ -8,7 +8,7 @@ import { navigateBack } from '../../ui/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { TitleHeader } from '../../ui/ScreenHeader';
 import { useIsShortWindow } from '../../ui/useIsShortWindow';
-import { InterfaceVehiclePicker } from '../connection/InterfaceVehiclePicker';
+import { InterfaceVehiclePicker } from '../interfaceSettings/InterfaceVehiclePicker';
 import { ScanRings } from './ScanRings';
 
 /** The last step of pairing an interface that has no vehicle. */

@@ -20,7 +20,7 @@ import { useConnectionState } from '../connection/useConnectionState';
 import { MonitoringRow } from '../monitoring/MonitoringRow';
 import { ParkedOnly } from '../parkedLock/ParkedOnly';
 import { usePreference } from '../preferences/usePreference';
-import { AutomaticRecordingRow, RecordRouteRow } from '../recording/RecordingSettingRows';
+import { AutomaticRecordingRow, RecordRouteRow } from '../recording/controls/RecordingSettingRows';
 import { StorageRow } from '../storage/StorageRow';
 import { APPEARANCE_OPTIONS } from './AppearanceScreen';
 import { UNIT_SYSTEMS } from './UnitsScreen';

@@ -3,7 +3,7 @@ import { formatCount } from '@engine-telemetry/core/format/numbers';
 
 import type { SyncCounts } from '../../database/sync/uploadQueries';
 import { getErrorAdvice } from '../account/describeRequestError';
-import type { SyncEngineState } from './syncEngine';
+import type { SyncEngineState } from './engine/syncEngine';
 
 export interface SyncStatus {
   kind: 'expired' | 'off' | 'running' | 'offline' | 'error' | 'waiting' | 'synced';

@@ -1,1 +1,1 @@
-export { AlertSettingsScreen as default } from '../../../../features/alerts/AlertSettingsScreen';
+export { AlertSettingsScreen as default } from '../../../../features/alerts/settings/AlertSettingsScreen';

@@ -1,1 +1,1 @@
-export { InterfaceVehicleScreen as default } from '../../../../features/connection/InterfaceVehicleScreen';
+export { InterfaceVehicleScreen as default } from '../../../../features/interfaceSettings/InterfaceVehicleScreen';

@@ -1,1 +1,1 @@
-export { InterfaceScreen as default } from '../../../../features/connection/InterfaceScreen';
+export { InterfaceScreen as default } from '../../../../features/interfaceSettings/InterfaceScreen';

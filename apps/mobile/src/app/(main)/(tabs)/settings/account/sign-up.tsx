@@ -1,1 +1,1 @@
-export { SignUpScreen as default } from '../../../../../features/account/SignUpScreen';
+export { SignUpScreen as default } from '../../../../../features/account/signIn/SignUpScreen';

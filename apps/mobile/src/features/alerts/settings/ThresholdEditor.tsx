@@ -1,0 +1,67 @@
+import type { AlertChannelKey } from '@engine-telemetry/core/alerts/alertEvent';
+import { ALERT_RULES } from '@engine-telemetry/core/alerts/alertRules';
+import { getThresholdScale, toStoredThreshold } from '@engine-telemetry/core/alerts/thresholdScale';
+import { formatDecimal, roundToDecimals } from '@engine-telemetry/core/format/numbers';
+import { toDisplayValue } from '@engine-telemetry/core/telemetry/units';
+import { useState, type ReactNode } from 'react';
+
+import { usePreference } from '../../preferences/usePreference';
+import { ThresholdSheet } from './ThresholdSheet';
+import { ThresholdSlider } from './ThresholdSlider';
+import { ValueStepper } from './ValueStepper';
+
+interface ThresholdEditorProps {
+  channelKey: AlertChannelKey;
+  /** In the channel's stored unit, like the argument of `onChange`. */
+  threshold: number;
+  onChange: (threshold: number) => void;
+}
+
+/** Edits a threshold in the user's units by buttons, by slider or by typing. */
+export function ThresholdEditor({ channelKey, threshold, onChange }: ThresholdEditorProps): ReactNode {
+  const units = usePreference('units');
+  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const [isTyping, setIsTyping] = useState(false);
+
+  const ruleName = ALERT_RULES[channelKey].name;
+  const name = `${ruleName.toLowerCase()} limit`;
+  const scale = getThresholdScale(channelKey, units);
+  const savedValue = roundToDecimals(toDisplayValue(channelKey, threshold, units), scale.decimals);
+  const valueText = formatDecimal(draggedValue ?? savedValue, scale.decimals);
+
+  function saveValue(displayValue: number): void {
+    setDraggedValue(null);
+    setIsTyping(false);
+    onChange(toStoredThreshold(channelKey, displayValue, units));
+  }
+
+  return (
+    <>
+      <ValueStepper
+        name={name}
+        valueText={valueText}
+        unitLabel={channelKey === 'lambda' ? 'lambda' : scale.unitLabel}
+        canDecrease={savedValue > scale.min}
+        canIncrease={savedValue < scale.max}
+        onStep={(direction) => saveValue(savedValue + direction * scale.step)}
+        onValuePress={() => setIsTyping(true)}
+      />
+      <ThresholdSlider
+        name={name}
+        scale={scale}
+        value={savedValue}
+        onDrag={setDraggedValue}
+        onRelease={saveValue}
+      />
+      {isTyping && (
+        <ThresholdSheet
+          title={ruleName}
+          scale={scale}
+          initialText={valueText}
+          onSave={saveValue}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </>
+  );
+}
