@@ -1,24 +1,24 @@
 /** The production entry point. Adapters that register background tasks must be created while this module loads. */
 import { randomUUID } from 'expo-crypto';
 
-import { createBleManagerAdapter } from './src/adapters/bleManagerAdapter';
+import { createExpoAlarmPlayer } from './src/adapters/alerts/expoAlarmPlayer';
+import { createNotifyKitNotifier } from './src/adapters/alerts/notifyKitNotifier';
+import { createBleManagerAdapter } from './src/adapters/bluetooth/bleManagerAdapter';
 import { createCompanionServices } from './src/adapters/companions/companionServices';
-import { createExpoAlarmPlayer } from './src/adapters/expoAlarmPlayer';
-import { createExpoFileExporter } from './src/adapters/expoFileExporter';
-import { createExpoLocationProvider } from './src/adapters/expoLocationProvider';
-import { createExpoNetworkMonitor } from './src/adapters/expoNetworkMonitor';
-import { createExpoSecureStorage } from './src/adapters/expoSecureStorage';
-import { openExpoSqlDatabase } from './src/adapters/expoSqlDatabase';
-import { createHttpApiClient } from './src/adapters/httpApiClient';
-import { createHttpAuthClient } from './src/adapters/httpAuthClient';
-import { createHttpSharingApi } from './src/adapters/httpSharingApi';
-import { createHttpSyncApi } from './src/adapters/httpSyncApi';
-import { createNativeAppLifecycle } from './src/adapters/nativeAppLifecycle';
-import { createNativeRouteMap } from './src/adapters/nativeRouteMap';
-import { createNativeSystemUi } from './src/adapters/nativeSystemUi';
-import { createNewRelicReporter } from './src/adapters/newRelicReporter';
-import { createNotifyKitNotifier } from './src/adapters/notifyKitNotifier';
-import { createSystemClock } from './src/adapters/systemClock';
+import { createHttpApiClient } from './src/adapters/http/httpApiClient';
+import { createHttpAuthClient } from './src/adapters/http/httpAuthClient';
+import { createHttpSharingApi } from './src/adapters/http/httpSharingApi';
+import { createHttpSyncApi } from './src/adapters/http/httpSyncApi';
+import { createNativeRouteMap } from './src/adapters/maps/nativeRouteMap';
+import { createNewRelicReporter } from './src/adapters/monitoring/newRelicReporter';
+import { createExpoFileExporter } from './src/adapters/storage/expoFileExporter';
+import { createExpoSecureStorage } from './src/adapters/storage/expoSecureStorage';
+import { openExpoSqlDatabase } from './src/adapters/storage/expoSqlDatabase';
+import { createExpoLocationProvider } from './src/adapters/system/expoLocationProvider';
+import { createExpoNetworkMonitor } from './src/adapters/system/expoNetworkMonitor';
+import { createNativeAppLifecycle } from './src/adapters/system/nativeAppLifecycle';
+import { createNativeSystemUi } from './src/adapters/system/nativeSystemUi';
+import { createSystemClock } from './src/adapters/system/systemClock';
 import { startApp } from './src/runtime/startApp';
 import { BLUETOOTH_PROFILES } from './src/services/bluetoothProfiles';
 

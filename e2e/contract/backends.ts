@@ -1,8 +1,8 @@
 /** The two implementations of `AuthClient` and `SyncApi` that every contract test runs against. */
 import { createFakeAccountServices } from '../../apps/mobile/dev/fakes/fakeAccountServices';
-import { createHttpApiClient } from '../../apps/mobile/src/adapters/httpApiClient';
-import { createHttpAuthClient } from '../../apps/mobile/src/adapters/httpAuthClient';
-import { createHttpSyncApi } from '../../apps/mobile/src/adapters/httpSyncApi';
+import { createHttpApiClient } from '../../apps/mobile/src/adapters/http/httpApiClient';
+import { createHttpAuthClient } from '../../apps/mobile/src/adapters/http/httpAuthClient';
+import { createHttpSyncApi } from '../../apps/mobile/src/adapters/http/httpSyncApi';
 import { startTestServer } from '../../apps/server/test/startTestServer';
 import { generateEmail, TEST_PASSWORD } from '../../apps/server/test/testData';
 

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
-import { createExpoSecureStorage } from '../src/adapters/expoSecureStorage';
-import { createHttpApiClient } from '../src/adapters/httpApiClient';
-import { createHttpAuthClient } from '../src/adapters/httpAuthClient';
-import { createHttpSharingApi } from '../src/adapters/httpSharingApi';
-import { createHttpSyncApi } from '../src/adapters/httpSyncApi';
+import { createHttpApiClient } from '../src/adapters/http/httpApiClient';
+import { createHttpAuthClient } from '../src/adapters/http/httpAuthClient';
+import { createHttpSharingApi } from '../src/adapters/http/httpSharingApi';
+import { createHttpSyncApi } from '../src/adapters/http/httpSyncApi';
+import { createExpoSecureStorage } from '../src/adapters/storage/expoSecureStorage';
 import type { SharingApi } from '../src/services/sharingApi';
 import { createFakeAccountServices, type FakeAccountServices } from './fakes/fakeAccountServices';
 import { createFakeSecureStorage } from './fakes/fakeSecureStorage';

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createExpoFileExporter } from '../src/adapters/expoFileExporter';
-import { openExpoSqlDatabase } from '../src/adapters/expoSqlDatabase';
-import { createNativeAppLifecycle } from '../src/adapters/nativeAppLifecycle';
-import { createNativeSystemUi } from '../src/adapters/nativeSystemUi';
-import { createSystemClock } from '../src/adapters/systemClock';
+import { createExpoFileExporter } from '../src/adapters/storage/expoFileExporter';
+import { openExpoSqlDatabase } from '../src/adapters/storage/expoSqlDatabase';
+import { createNativeAppLifecycle } from '../src/adapters/system/nativeAppLifecycle';
+import { createNativeSystemUi } from '../src/adapters/system/nativeSystemUi';
+import { createSystemClock } from '../src/adapters/system/systemClock';
 import { startApp } from '../src/runtime/startApp';
 import { SimulatorControls } from './controls/SimulatorControls';
 import { createDevAccountServices } from './devAccountServices';

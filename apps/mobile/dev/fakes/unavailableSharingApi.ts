@@ -1,6 +1,6 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 
-import { createHttpSharingApi } from '../../src/adapters/httpSharingApi';
+import { createHttpSharingApi } from '../../src/adapters/http/httpSharingApi';
 import type { SharingApi } from '../../src/services/sharingApi';
 
 /** Refuses every request, because links and invitations mean nothing without a server. Tests supply responses. */

@@ -1,5 +1,5 @@
 import type { Services } from '../../services/services';
-import { createNativeAppLifecycle } from '../nativeAppLifecycle';
+import { createNativeAppLifecycle } from '../system/nativeAppLifecycle';
 import { createIosWidgetDisplay } from './iosWidgetDisplay';
 import { createLiveActivityDisplay } from './liveActivityDisplay';
 import { createWatchDisplay } from './watchDisplay';

@@ -5,8 +5,8 @@ import { type ReactNode, useMemo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline, type Region } from 'react-native-maps';
 
-import { RouteMarker } from '../features/routeMap/RouteMarker';
-import { ROUTE_STYLE, type RouteMapFactory, type RouteMapProps } from '../services/routeMap';
+import { RouteMarker } from '../../features/routeMap/RouteMarker';
+import { ROUTE_STYLE, type RouteMapFactory, type RouteMapProps } from '../../services/routeMap';
 
 const REGION_MARGIN_FACTOR = 1.4;
 

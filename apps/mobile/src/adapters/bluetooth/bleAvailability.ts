@@ -1,8 +1,8 @@
 import { Linking, Platform } from 'react-native';
 import BleManager, { type BleState } from 'react-native-ble-manager';
 
-import type { BluetoothAdapter, BluetoothAvailability } from '../services/bluetoothAdapter';
-import { createEventChannel } from '../services/eventChannel';
+import type { BluetoothAdapter, BluetoothAvailability } from '../../services/bluetoothAdapter';
+import { createEventChannel } from '../../services/eventChannel';
 import { createBleAndroidPermission } from './bleAndroidPermission';
 import { throwBluetoothError } from './bleErrors';
 

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileExporter } from '../services/fileExporter';
+import type { FileExporter } from '../../services/fileExporter';
 
 /** A shared file is left for the system to clear from the cache: Android's receiver reads it after the sheet closes. */
 export function createExpoFileExporter(): FileExporter {

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqlDatabase } from '../services/sqlDatabase';
+import type { SqlDatabase } from '../../services/sqlDatabase';
 
 export async function openExpoSqlDatabase(fileName: string): Promise<SqlDatabase> {
   const database = await openDatabaseAsync(fileName);

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 
-import alarmTone from '../../assets/alarm.wav';
-import type { AlarmPlayer } from '../services/alarmPlayer';
+import alarmTone from '../../../assets/alarm.wav';
+import type { AlarmPlayer } from '../../services/alarmPlayer';
 
 async function createLoopingPlayer(): Promise<AudioPlayer> {
   // iOS lets a background app activate only an audio session that mixes with others, as ducking does.

@@ -2,7 +2,7 @@ import type { ApiClient } from '@engine-telemetry/core/api/apiClient';
 import { driveEndpoints } from '@engine-telemetry/core/api/driveEndpoints';
 import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 
-import type { SyncApi } from '../services/syncApi';
+import type { SyncApi } from '../../services/syncApi';
 
 export function createHttpSyncApi({ sendRequest }: ApiClient): SyncApi {
   return {

@@ -1,4 +1,4 @@
-import type { Clock } from '../services/clock';
+import type { Clock } from '../../services/clock';
 
 /** A smaller difference between the two clocks is rounding or network time correction. */
 const MIN_SLEEP_DURATION_MS = 1_000;

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, Linking, Share } from 'react-native';
 
-import type { SystemUi } from '../services/systemUi';
+import type { SystemUi } from '../../services/systemUi';
 
 export function createNativeSystemUi(): SystemUi {
   return {

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppLifecycle } from '../services/appLifecycle';
+import type { AppLifecycle } from '../../services/appLifecycle';
 
 export function createNativeAppLifecycle(): AppLifecycle {
   return {

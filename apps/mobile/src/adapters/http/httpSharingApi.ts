@@ -2,7 +2,7 @@ import type { ApiClient } from '@engine-telemetry/core/api/apiClient';
 import { driveEndpoints } from '@engine-telemetry/core/api/driveEndpoints';
 import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
 
-import type { SharingApi } from '../services/sharingApi';
+import type { SharingApi } from '../../services/sharingApi';
 
 export function createHttpSharingApi({ sendRequest }: ApiClient): SharingApi {
   return {

@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
-import type { PermissionStatus } from '../services/permissionStatus';
+import type { PermissionStatus } from '../../services/permissionStatus';
 
 const ANDROID_12_API_LEVEL = 31;
 

@@ -2,7 +2,7 @@
 import type { BleDisconnectPeripheralEvent } from 'react-native-ble-manager';
 import * as v from 'valibot';
 
-import { BluetoothError, type BluetoothErrorCode } from '../services/bluetoothAdapter';
+import { BluetoothError, type BluetoothErrorCode } from '../../services/bluetoothAdapter';
 
 const GATT_CONNECTION_TIMEOUT_STATUS = 8;
 const CORE_BLUETOOTH_DOMAIN = 'CBErrorDomain';

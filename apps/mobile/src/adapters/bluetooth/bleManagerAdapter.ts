@@ -5,8 +5,8 @@
 import { Platform, type EventSubscription } from 'react-native';
 import BleManager, { BleScanMode, type Peripheral } from 'react-native-ble-manager';
 
-import { BluetoothError, type Advertisement, type BluetoothAdapter } from '../services/bluetoothAdapter';
-import type { Unsubscribe } from '../services/eventChannel';
+import { BluetoothError, type Advertisement, type BluetoothAdapter } from '../../services/bluetoothAdapter';
+import type { Unsubscribe } from '../../services/eventChannel';
 import { createBleAvailability } from './bleAvailability';
 import { throwBluetoothError, toBluetoothError, toDisconnectError } from './bleErrors';
 

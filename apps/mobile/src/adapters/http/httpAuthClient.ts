@@ -1,7 +1,7 @@
 import type { ApiClient } from '@engine-telemetry/core/api/apiClient';
 import { authEndpoints } from '@engine-telemetry/core/api/authEndpoints';
 
-import type { AuthClient } from '../services/authClient';
+import type { AuthClient } from '../../services/authClient';
 
 export function createHttpAuthClient({ sendRequest }: ApiClient): AuthClient {
   return {

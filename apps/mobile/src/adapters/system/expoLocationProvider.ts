@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { createEventChannel } from '../services/eventChannel';
-import type { LocationAccess, LocationFix, LocationProvider } from '../services/locationProvider';
+import { createEventChannel } from '../../services/eventChannel';
+import type { LocationAccess, LocationFix, LocationProvider } from '../../services/locationProvider';
 
 const TASK_NAME = 'record-route';
 const KMH_PER_METRE_PER_SECOND = 3.6;

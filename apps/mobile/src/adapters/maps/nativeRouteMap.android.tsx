@@ -4,7 +4,7 @@ import type { Coordinate } from '@engine-telemetry/core/drives/route';
 import { Camera, GeoJSONSource, Layer, type LngLat, Map as MapView } from '@maplibre/maplibre-react-native';
 import { memo, type ReactNode } from 'react';
 
-import { ROUTE_STYLE, type RouteMapFactory, type RouteMapProps } from '../services/routeMap';
+import { ROUTE_STYLE, type RouteMapFactory, type RouteMapProps } from '../../services/routeMap';
 
 const { padding, lineWidth, markerRadius, markerBorderWidth, markerHaloRadius, markerHaloOpacity } =
   ROUTE_STYLE;

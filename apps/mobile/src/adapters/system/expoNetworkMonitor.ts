@@ -1,8 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
-import { createEventChannel } from '../services/eventChannel';
-import type { NetworkMonitor } from '../services/networkMonitor';
-import type { Services } from '../services/services';
+import { createEventChannel } from '../../services/eventChannel';
+import type { NetworkMonitor } from '../../services/networkMonitor';
+import type { Services } from '../../services/services';
 
 const STATE_KEYS = ['type', 'isConnected', 'isInternetReachable'] as const;
 

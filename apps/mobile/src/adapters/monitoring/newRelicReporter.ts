@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import NewRelic from 'newrelic-react-native-agent';
 import { Platform } from 'react-native';
 
-import { redactError } from '../features/monitoring/redactError';
-import type { MetricsReporter } from '../services/metricsReporter';
+import { redactError } from '../../features/monitoring/redactError';
+import type { MetricsReporter } from '../../services/metricsReporter';
 
 const EVENT_TYPE = 'EngineTelemetry';
 

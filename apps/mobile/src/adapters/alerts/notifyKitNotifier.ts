@@ -6,8 +6,8 @@ import notifyKit, {
   AuthorizationStatus,
 } from 'react-native-notify-kit';
 
-import type { Notifier } from '../services/notifier';
-import type { PermissionStatus } from '../services/permissionStatus';
+import type { Notifier } from '../../services/notifier';
+import type { PermissionStatus } from '../../services/permissionStatus';
 
 const ALERT_CHANNEL_ID = 'alerts';
 
