@@ -13,6 +13,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorToken;
   isFilled?: boolean;
+  isRepeatable?: boolean;
   disabled?: boolean;
 }
 
@@ -22,6 +23,7 @@ export function IconButton({
   onPress,
   color = 'text',
   isFilled = false,
+  isRepeatable,
   disabled,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       hasHaptics={isFilled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, isFilled && styles.filled]}
     >

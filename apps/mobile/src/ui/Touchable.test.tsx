@@ -4,9 +4,9 @@ import { Touchable } from './Touchable';
 
 jest.useFakeTimers();
 
-function pressTwice(intervalMs: number) {
+function pressTwice(intervalMs: number, props = {}) {
   const onPress = jest.fn();
-  render(<Touchable onPress={onPress} />);
+  render(<Touchable onPress={onPress} {...props} />);
   fireEvent.press(screen.getByRole('button'));
   jest.advanceTimersByTime(intervalMs);
   fireEvent.press(screen.getByRole('button'));
@@ -15,6 +15,10 @@ function pressTwice(intervalMs: number) {
 
 it('reports one press for two taps that arrive together', () => {
   expect(pressTwice(0)).toHaveBeenCalledTimes(1);
+});
+
+it('reports every tap on a repeatable control', () => {
+  expect(pressTwice(0, { isRepeatable: true })).toHaveBeenCalledTimes(2);
 });
 
 it('reports both of two taps that are 80 ms apart', () => {

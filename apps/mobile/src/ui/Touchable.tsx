@@ -6,13 +6,15 @@ import { DISABLED_OPACITY, DisabledContext } from './DisabledContext';
 
 /**
  * Taps queue up while the JavaScript thread is busy, and then arrive before the first one has disabled its
- * control or changed the screen. This delay outlasts that update, and is shorter than any repeated tap.
+ * control or changed the screen. This delay outlasts that update.
  */
 const PRESS_LOCK_DURATION_MS = 20;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   hasHaptics?: boolean;
+  /** Counts every tap, as a stepper must, however closely they arrive. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +22,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touchable({
   onPress,
   hasHaptics = false,
+  isRepeatable = false,
   disabled,
   style,
   ...pressableProps
@@ -28,7 +31,7 @@ export function Touchable({
   const isPressLocked = useRef(false);
 
   function handlePress(): void {
-    if (isPressLocked.current) return;
+    if (isPressLocked.current && !isRepeatable) return;
     isPressLocked.current = true;
     setTimeout(() => (isPressLocked.current = false), PRESS_LOCK_DURATION_MS);
 

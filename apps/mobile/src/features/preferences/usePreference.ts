@@ -8,11 +8,20 @@ export function usePreference<Key extends keyof PreferenceValues>(key: Key): Pre
   return useStore(useRuntime().preferences.store, (values) => values[key]);
 }
 
-/** Returns a function that saves `changes`, then calls `onSaved`, and shows a toast when the write fails. */
-export function useSavePreferences(): (changes: Partial<PreferenceValues>, onSaved?: () => void) => void {
+type SavePreferences = (
+  changes: Partial<PreferenceValues>,
+  onSaved?: () => void,
+  onFailed?: () => void,
+) => void;
+
+/** Returns a function that saves `changes`, and shows a toast when the write fails. */
+export function useSavePreferences(): SavePreferences {
   const { preferences } = useRuntime();
   const showToast = useShowToast();
-  return (changes, onSaved) => {
-    preferences.updatePreferences(changes).then(onSaved, () => showToast(SAVE_FAILED_TOAST));
+  return (changes, onSaved, onFailed) => {
+    preferences.updatePreferences(changes).then(onSaved, () => {
+      showToast(SAVE_FAILED_TOAST);
+      onFailed?.();
+    });
   };
 }

@@ -21,8 +21,12 @@ export function AlertRuleCard({ channelKey }: { channelKey: AlertChannelKey }): 
   );
   const { isEnabled, threshold } = alertSettings.rules[channelKey];
 
-  function saveRule(changes: Partial<RuleSettings>): void {
-    savePreferences({ alertSettings: changeRuleSettings(alertSettings, channelKey, changes) });
+  function saveRule(changes: Partial<RuleSettings>, onSettled?: () => void): void {
+    savePreferences(
+      { alertSettings: changeRuleSettings(alertSettings, channelKey, changes) },
+      onSettled,
+      onSettled,
+    );
   }
 
   return (
@@ -37,7 +41,7 @@ export function AlertRuleCard({ channelKey }: { channelKey: AlertChannelKey }): 
           <ThresholdEditor
             channelKey={channelKey}
             threshold={threshold}
-            onChange={(value) => saveRule({ threshold: value })}
+            onChange={(value, onSettled) => saveRule({ threshold: value }, onSettled)}
           />
           <AppText variant="caption" color="textSecondary" style={styles.description}>
             {formatRuleCondition(channelKey, units)}

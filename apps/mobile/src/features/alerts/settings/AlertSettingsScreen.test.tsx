@@ -33,6 +33,25 @@ it('steps a threshold in Fahrenheit and stores it in Celsius', async () => {
   expect(getRules(app).oilTemp.threshold).toBeCloseTo(120.56);
 });
 
+it('counts a step that is made while the previous one is being saved', async () => {
+  const { runtime, pressButton } = await renderApp({ url });
+  jest.spyOn(runtime.preferences, 'updatePreferences').mockReturnValue(new Promise(() => undefined));
+
+  await pressButton('Increase oil temperature limit');
+  await pressButton('Increase oil temperature limit');
+
+  expect(screen.getByText('122')).toBeOnTheScreen();
+});
+
+it('shows the saved threshold again when a step cannot be saved', async () => {
+  const { runtime, pressButton } = await renderApp({ url });
+  jest.spyOn(runtime.preferences, 'updatePreferences').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await pressButton('Increase oil temperature limit');
+
+  expect(screen.getByText('120')).toBeOnTheScreen();
+});
+
 it('hides the slider from screen readers, whose adjustments it would not save', async () => {
   await renderApp({ url });
 

@@ -14,25 +14,29 @@ interface ThresholdEditorProps {
   channelKey: AlertChannelKey;
   /** In the channel's stored unit, like the argument of `onChange`. */
   threshold: number;
-  onChange: (threshold: number) => void;
+  onChange: (threshold: number, onSettled: () => void) => void;
 }
 
 /** Edits a threshold in the user's units by buttons, by slider or by typing. */
 export function ThresholdEditor({ channelKey, threshold, onChange }: ThresholdEditorProps): ReactNode {
   const units = usePreference('units');
-  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  // Set while the slider is dragged or a write is pending, so that a further step starts from it.
+  const [unsavedValue, setUnsavedValue] = useState<number | null>(null);
   const [isTyping, setIsTyping] = useState(false);
 
   const ruleName = ALERT_RULES[channelKey].name;
   const name = `${ruleName.toLowerCase()} limit`;
   const scale = getThresholdScale(channelKey, units);
   const savedValue = roundToDecimals(toDisplayValue(channelKey, threshold, units), scale.decimals);
-  const valueText = formatDecimal(draggedValue ?? savedValue, scale.decimals);
+  const value = unsavedValue ?? savedValue;
+  const valueText = formatDecimal(value, scale.decimals);
 
   function saveValue(displayValue: number): void {
-    setDraggedValue(null);
+    setUnsavedValue(displayValue);
     setIsTyping(false);
-    onChange(toStoredThreshold(channelKey, displayValue, units));
+    onChange(toStoredThreshold(channelKey, displayValue, units), () =>
+      setUnsavedValue((latestValue) => (latestValue === displayValue ? null : latestValue)),
+    );
   }
 
   return (
@@ -41,16 +45,16 @@ export function ThresholdEditor({ channelKey, threshold, onChange }: ThresholdEd
         name={name}
         valueText={valueText}
         unitLabel={channelKey === 'lambda' ? 'lambda' : scale.unitLabel}
-        canDecrease={savedValue > scale.min}
-        canIncrease={savedValue < scale.max}
-        onStep={(direction) => saveValue(savedValue + direction * scale.step)}
+        canDecrease={value > scale.min}
+        canIncrease={value < scale.max}
+        onStep={(direction) => saveValue(roundToDecimals(value + direction * scale.step, scale.decimals))}
         onValuePress={() => setIsTyping(true)}
       />
       <ThresholdSlider
         name={name}
         scale={scale}
         value={savedValue}
-        onDrag={setDraggedValue}
+        onDrag={setUnsavedValue}
         onRelease={saveValue}
       />
       {isTyping && (

@@ -55,6 +55,7 @@ export function ValueStepper({
         icon={Minus}
         label={`Decrease ${name}`}
         isFilled
+        isRepeatable
         disabled={!canDecrease}
         onPress={() => onStep(-1)}
       />
@@ -62,6 +63,7 @@ export function ValueStepper({
         icon={Plus}
         label={`Increase ${name}`}
         isFilled
+        isRepeatable
         disabled={!canIncrease}
         onPress={() => onStep(1)}
       />

@@ -46,6 +46,7 @@ export function ChartToolbar({ controller }: { controller: ChartController }): R
         icon={ChevronLeft}
         color="textSecondary"
         label="Previous sample"
+        isRepeatable
         onPress={() => stepCursor(-1)}
       />
       <AppText aria-hidden variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
@@ -55,6 +56,7 @@ export function ChartToolbar({ controller }: { controller: ChartController }): R
         icon={ChevronRight}
         color="textSecondary"
         label="Next sample"
+        isRepeatable
         onPress={() => stepCursor(1)}
       />
       <View style={styles.spacer} />
