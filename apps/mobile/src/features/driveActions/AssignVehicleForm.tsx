@@ -28,7 +28,7 @@ export function AssignVehicleForm({ drive, onClose }: { drive: Drive; onClose: (
 
   function openNewVehicle(): void {
     onClose();
-    router.dismissTo('/vehicles/new', { withAnchor: true });
+    router.dismissTo(`/vehicles/new?driveId=${drive.id}`, { withAnchor: true });
   }
 
   if (vehicles.isPending) return <LoadingView label="Loading vehicles…" />;

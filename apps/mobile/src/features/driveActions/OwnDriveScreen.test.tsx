@@ -118,6 +118,17 @@ describe('assigning a vehicle', () => {
     expect(await screen.findByText('Today 11:05 · Silvia S15 · 0:00')).toBeOnTheScreen();
   });
 
+  it('assigns the first vehicle once it has been added', async () => {
+    const { pressButton, fillField } = await openDrive();
+    await pressButton('Assign vehicle');
+    await pressButton('Add vehicle');
+
+    await fillField('Name', 'Silvia S15');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^1 drive/)).toBeOnTheScreen();
+  });
+
   it('leads to the vehicle form when there is no vehicle', async () => {
     const { pressButton, getPathname } = await openDrive();
 

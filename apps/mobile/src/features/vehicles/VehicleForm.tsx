@@ -19,7 +19,7 @@ import { SAVE_FAILED_MESSAGE } from '../../ui/Toast';
 interface VehicleFormProps {
   defaultValues: VehicleFormValues;
   isNameOnly?: boolean;
-  saveVehicle: (details: VehicleDetails) => Promise<void>;
+  saveVehicle: (details: VehicleDetails) => Promise<unknown>;
   onSaved: () => void;
   /** Further controls, shown above the Save button. */
   children?: ReactNode;

@@ -27,16 +27,16 @@ export function useVehicle(vehicleId: string): UseQueryResult<StoredVehicle | nu
   });
 }
 
-/** Returns a function that stores a new vehicle for the signed-in user, and assigns `interfaceId` to it. */
+/** Returns a function that stores a new vehicle for the signed-in user, assigns `interfaceId` to it and resolves with its id. */
 export function useCreateVehicle(
   interfaceId: string | undefined,
-): (details: VehicleDetails) => Promise<void> {
+): (details: VehicleDetails) => Promise<string> {
   const { vehicleRepository } = useRuntime();
   const { clock, createUuid } = useServices();
   const ownerId = usePreference('account')?.id ?? null;
-  return (details) =>
-    vehicleRepository.createVehicle(
-      { ...details, id: createUuid(), ownerId, createdAt: clock.getEpochMs() },
-      interfaceId,
-    );
+  return async (details) => {
+    const vehicle = { ...details, id: createUuid(), ownerId, createdAt: clock.getEpochMs() };
+    await vehicleRepository.createVehicle(vehicle, interfaceId);
+    return vehicle.id;
+  };
 }
