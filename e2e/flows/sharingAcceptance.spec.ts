@@ -1,28 +1,11 @@
-import { expect, mergeTests } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { launchSignedInPhone } from '../support/launchSignedInPhone';
+import { multiDeviceTest as test } from '../support/multiDeviceTest';
 import { storePhoneDrive } from '../support/phoneDrives';
 import { setOnline } from '../support/phoneState';
-import { createPhone, phoneTest } from '../support/phoneTest';
 import { rememberInterface } from '../support/rememberInterface';
-import { serverTest } from '../support/serverTest';
 import { uploadKnownDrive } from '../support/webDrives';
-import { createDashboard, LAPTOP_VIEWPORT } from '../support/webTest';
-
-const test = mergeTests(phoneTest, serverTest).extend({
-  /** The web dashboard in a browser that shares no cookie with the phone. */
-  laptop: async ({ browser, server }, provideFixture) => {
-    const page = await browser.newPage({ viewport: LAPTOP_VIEWPORT });
-    await provideFixture(await createDashboard(page, server.url));
-    await page.close();
-  },
-
-  secondPhone: async ({ browser, phonePreviewUrl }, provideFixture) => {
-    const page = await browser.newPage();
-    await provideFixture(createPhone(page, phonePreviewUrl));
-    await page.close();
-  },
-});
 
 test('acceptance check 8: offline sync', async ({ page, phone, laptop, server, owner }) => {
   await launchSignedInPhone(phone, server, owner);
@@ -115,4 +98,19 @@ test('acceptance check 10: share link', async ({ page, phone, laptop, server, ow
 
   expect(response.status()).toBe(404);
   await expect(laptop.page.getByRole('heading', { name: 'Link no longer available' })).toBeVisible();
+});
+
+test('a double tap on Revoke does not confirm it', async ({ page, phone, server, owner }) => {
+  const drive = await uploadKnownDrive(owner);
+  await owner.createShareLink(drive.id);
+  await launchSignedInPhone(phone, server, owner);
+  await phone.openRoute(`/drives/${drive.id}`);
+  await phone.pressButton('Share');
+  await phone.pressButton(/^Revoke link: Created/);
+  await expect(page.getByText('It will stop working')).toBeVisible();
+
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Revoke link: Created' })).toBeVisible();
 });

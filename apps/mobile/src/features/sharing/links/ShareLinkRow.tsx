@@ -45,13 +45,10 @@ export function ShareLinkRow({ link, onRevoked }: { link: ShareLink; onRevoked: 
     );
     return <ListRow label={title} description={detail} trailing={revokeButton} />;
   }
+  // The sheet grows upwards, so Cancel comes last, where the second tap of a double tap on Revoke lands.
   return (
     <>
-      <ListRow
-        label={title}
-        description="It will stop working for everyone who has it."
-        trailing={<TextButton label="Cancel" disabled={revocation.isPending} onPress={cancelRevocation} />}
-      />
+      <ListRow label={title} description="It will stop working for everyone who has it." />
       {revocation.isError && (
         <ErrorMessage message={describeRequestError(revocation.error, 'The link may still work')} />
       )}
@@ -61,6 +58,7 @@ export function ShareLinkRow({ link, onRevoked }: { link: ShareLink; onRevoked: 
         isLoading={revocation.isPending}
         onPress={() => revocation.mutate()}
       />
+      <Button label="Cancel" variant="secondary" disabled={revocation.isPending} onPress={cancelRevocation} />
     </>
   );
 }

@@ -1,0 +1,20 @@
+import { mergeTests } from '@playwright/test';
+
+import { createPhone, phoneTest } from './phoneTest';
+import { serverTest } from './serverTest';
+import { createDashboard, LAPTOP_VIEWPORT } from './webTest';
+
+export const multiDeviceTest = mergeTests(phoneTest, serverTest).extend({
+  /** The web dashboard in a browser that shares no cookie with the phone. */
+  laptop: async ({ browser, server }, provideFixture) => {
+    const page = await browser.newPage({ viewport: LAPTOP_VIEWPORT });
+    await provideFixture(await createDashboard(page, server.url));
+    await page.close();
+  },
+
+  secondPhone: async ({ browser, phonePreviewUrl }, provideFixture) => {
+    const page = await browser.newPage();
+    await provideFixture(createPhone(page, phonePreviewUrl));
+    await page.close();
+  },
+});
