@@ -4,10 +4,18 @@ export async function submitCredentials(phone, email: string, password: string, 
   await phone.pressButton(buttonName);
 }
 
-/** Launches a fresh install, acknowledges the safety notice, pairs the logger and names the car "Silvia S15". */
-export async function completeFirstLaunch(phone) {
-  await phone.launchApp({ preferences: { safetyAcknowledged: false, hasCompletedSetup: false } });
+/** Launches a fresh install and continues to the Connect screen. */
+export async function acknowledgeSafetyNotice(phone, launchOptions) {
+  await phone.launchApp({
+    ...launchOptions,
+    preferences: { safetyAcknowledged: false, hasCompletedSetup: false },
+  });
   await phone.pressButton('I understand');
+}
+
+/** Launches a fresh install, acknowledges the safety notice, pairs the logger and names the car "Silvia S15". */
+export async function completeFirstLaunch(phone, launchOptions = {}) {
+  await acknowledgeSafetyNotice(phone, launchOptions);
   await phone.pressButton(/EMULOGGER/);
   await phone.fillField('Name', 'Silvia S15');
   await phone.page.keyboard.press('Enter');

@@ -4,6 +4,12 @@ export async function openSimulatorTab(page, tabName) {
   await page.getByRole('radio', { name: tabName, exact: true }).click();
 }
 
+export async function pressCarControl(page, role: 'radio' | 'switch', name: string) {
+  await openSimulatorTab(page, 'Car');
+  await page.getByRole(role, { name }).click();
+  await page.keyboard.press('Escape');
+}
+
 export async function loadLog(page, text) {
   await openSimulatorTab(page, 'Drives');
   const fileChooser = page.waitForEvent('filechooser');
