@@ -8,7 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { ChartPosition, ChartPositionStore } from './chart/chartPositionStore';
 
 /** Keeps one step of parsing and copying well below 50 ms without a JIT compiler. */
-const CHUNKS_PER_READ = 4;
+export const CHUNKS_PER_READ = 4;
 
 /** Loads a drive's samples while the caller is mounted, starting with those at the cursor and in the viewport. */
 export function useSampleLoader(

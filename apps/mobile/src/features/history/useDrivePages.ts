@@ -9,7 +9,7 @@ import type { DriveCursor } from '../../database/driveRepository';
 import type { StoredDrive } from '../../database/driveRows';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 function flattenPages({ pages }: InfiniteData<StoredDrive[]>): StoredDrive[] {
   return pages.flat();
