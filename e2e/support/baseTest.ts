@@ -4,7 +4,12 @@ import { test as playwrightTest } from '@playwright/test';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-export const baseTest = playwrightTest.extend({
+interface BaseFixtures {
+  hasLongContent: boolean;
+  captureScreen: (name: string) => Promise<void>;
+}
+
+export const baseTest = playwrightTest.extend<BaseFixtures>({
   /** True in the screenshot variants that use imperial units and 40-character names. */
   hasLongContent: [false, { option: true }],
 

@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
+
 /** The app must have been launched with `hasControlsButton`. */
-export async function openSimulatorTab(page, tabName) {
+export async function openSimulatorTab(page: Page, tabName: string) {
   await page.getByRole('button', { name: 'Simulator controls' }).click();
   await page.getByRole('radio', { name: tabName, exact: true }).click();
 }
@@ -10,7 +12,7 @@ export async function pressCarControl(page, role: 'radio' | 'switch', name: stri
   await page.keyboard.press('Escape');
 }
 
-export async function loadLog(page, text) {
+export async function loadLog(page: Page, text: string) {
   await openSimulatorTab(page, 'Drives');
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Load a log as a drive' }).click();
