@@ -41,6 +41,9 @@ export function AlertSettingsScreen(): ReactNode {
               onValueChange={(value) => savePreferences({ alarmToneEnabled: value })}
             />
           </RowGroup>
+        </Section>
+        {/* The test's banner moves the content down. This heading keeps the tone switch from under a second tap. */}
+        <Section title="Try it">
           <Button
             label="Send a test alert"
             variant="secondary"
