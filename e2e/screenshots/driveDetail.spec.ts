@@ -27,6 +27,7 @@ test.beforeEach(({ phone }) => phone.launchApp());
 test('drive detail', async ({ page, phone, captureScreen, hasLongContent }) => {
   const { driveId } = await storeVehicleDrive(phone, hasLongContent);
   await openPhoneDrive(phone, driveId);
+  await expect(page.getByRole('button', { name: 'Zoom in' })).toBeInViewport({ ratio: 1 });
   await captureScreen('drive-detail');
 
   await page.getByRole('button', { name: /Compare pulls/ }).evaluate((row) => row.scrollIntoView(false));

@@ -23,12 +23,11 @@ export function CollapsibleRowGroup({
     const hiddenCount = rows.length - rowLimit;
     // The button would take the space of a single hidden row.
     if (hiddenCount <= 1) return rows;
-    const countText = hiddenCount > ROWS_PER_STEP ? `${ROWS_PER_STEP} of ${hiddenCount}` : hiddenCount;
     return [
       ...rows.slice(0, rowLimit),
       <TextButton
         key="more"
-        label={`Show ${countText} more ${noun}`}
+        label={`Show ${Math.min(hiddenCount, ROWS_PER_STEP)} more ${noun}`}
         onPress={() => setRowLimits({ ...rowLimits, [noun]: rowLimit + ROWS_PER_STEP })}
       />,
     ];

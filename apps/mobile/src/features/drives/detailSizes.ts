@@ -4,7 +4,7 @@ import type { DriveOverview } from '@engine-telemetry/core/drives/driveOverview'
 import { clampValue } from '@engine-telemetry/core/format/numbers';
 import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
 
-import { AXIS_HEIGHT, CHART_CARD_TOP_PADDING, STRIP_HEIGHT } from './chart/chartMetrics';
+import { CHART_CARD_TOP_PADDING, CHART_CONTROLS_HEIGHT } from './chart/chartMetrics';
 import type { PaneLayout } from './usePaneLayout';
 
 export const TILE_HEIGHT = 49;
@@ -18,7 +18,6 @@ const MIN_TILE_COLUMN_COUNT = 2;
 /** Keeps a rounding error from wrapping the last tile of a row. */
 const ROUNDING_TOLERANCE = 0.5;
 const NO_ROUTE_HEIGHT = 48;
-const TOOLBAR_HEIGHT = LAYOUT.minTouchSize;
 const MIN_LANE_HEIGHT = 48;
 const MAX_LANE_HEIGHT = 180;
 const MIN_DEFAULT_LANE_COUNT = 4;
@@ -51,7 +50,7 @@ export function getDetailSizes(layout: PaneLayout, overview: DriveOverview, font
   const otherContentHeight = layout.isSplit
     ? LAYOUT.screenPadding
     : routeCardHeight + panelHeight + 3 * LAYOUT.gap;
-  const chartFrameHeight = CHART_CARD_TOP_PADDING + AXIS_HEIGHT + STRIP_HEIGHT + TOOLBAR_HEIGHT;
+  const chartFrameHeight = CHART_CARD_TOP_PADDING + CHART_CONTROLS_HEIGHT;
   return {
     mapHeight,
     tileWidth: getTileWidth(columnCount),

@@ -82,6 +82,14 @@ describe('Bluetooth availability', () => {
     expect(services.systemUi.store.getState().settingsOpenCount).toBe(1);
   });
 
+  it('continues to the dashboard on a device without Bluetooth LE', async () => {
+    const { pressButton } = await renderFirstLaunch({ bluetoothState: { adapterState: 'unsupported' } });
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('No interface connected')).toBeOnTheScreen();
+  });
+
   it('scans once Bluetooth is switched on', async () => {
     const { advanceTime, pressButton } = await renderFirstLaunch({ bluetoothState: { adapterState: 'off' } });
 

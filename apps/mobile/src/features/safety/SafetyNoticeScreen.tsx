@@ -5,19 +5,25 @@ import { AppLogo } from '../../ui/AppLogo';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
+import { useIsLandscapePhone } from '../../ui/useIsLandscapePhone';
 import { useSavePreferences } from '../preferences/usePreference';
 import { SafetyPoints } from './SafetyPoints';
 
 export function SafetyNoticeScreen(): ReactNode {
   const savePreferences = useSavePreferences();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
-    <Screen>
-      <View style={styles.notice}>
-        <AppLogo size={96} />
-        <AppText role="heading" variant="title" style={styles.title}>
-          Before you drive
-        </AppText>
-        <SafetyPoints />
+    <Screen isFullWidth={isLandscapePhone}>
+      <View style={[styles.notice, isLandscapePhone && styles.landscapeNotice]}>
+        <View style={styles.heading}>
+          <AppLogo size={96} />
+          <AppText role="heading" variant="title" style={!isLandscapePhone && styles.largeTitle}>
+            Before you drive
+          </AppText>
+        </View>
+        <View style={isLandscapePhone && styles.landscapePoints}>
+          <SafetyPoints />
+        </View>
       </View>
       <Button
         label="I understand"
@@ -30,6 +36,14 @@ export function SafetyNoticeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, gap: 22, paddingHorizontal: 10, paddingTop: 48, paddingBottom: 16 },
-  title: { fontSize: 38 },
+  landscapeNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 16,
+  },
+  landscapePoints: { width: '60%' },
+  heading: { flexShrink: 1, gap: 22 },
+  largeTitle: { fontSize: 38 },
   button: { marginHorizontal: 10 },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { useLoadState } from '../useSampleLoader';
 import { ChartCard, ChartMessage } from './ChartCard';
-import { AXIS_HEIGHT } from './chartMetrics';
+import { CHART_CONTROLS_HEIGHT } from './chartMetrics';
 import { ChartToolbar } from './ChartToolbar';
 import { Lanes, type LanesProps } from './Lanes';
 import { OverviewStrip } from './OverviewStrip';
@@ -35,7 +35,7 @@ export function DriveChart(props: LanesProps): ReactNode {
     return (
       <ChartCard>
         <ChartMessage
-          minHeight={height + AXIS_HEIGHT}
+          minHeight={height + CHART_CONTROLS_HEIGHT}
           {...(hasEngineData ? NO_LANES_TEXT : NO_ENGINE_DATA_TEXT)}
         />
       </ChartCard>

@@ -1,5 +1,9 @@
+import { LAYOUT } from '@engine-telemetry/core/theme/tokens';
+
 export const AXIS_HEIGHT = 28;
 export const STRIP_HEIGHT = 30;
+/** The axis, the overview strip and the toolbar below the lanes. */
+export const CHART_CONTROLS_HEIGHT = AXIS_HEIGHT + STRIP_HEIGHT + LAYOUT.minTouchSize;
 export const CHART_CARD_TOP_PADDING = 8;
 
 /** Text inside a chart has a fixed space, so it grows less than other text. */

@@ -16,14 +16,15 @@ import { FormField } from '../../../ui/FormField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { useShowToast } from '../../../ui/Toast';
 import { describeRequestError, isFieldError } from '../../account/describeRequestError';
-import { useShowGrant } from './useGrants';
+import { useGrants, useShowGrant } from './useGrants';
 
 export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode {
   const { accountSession } = useRuntime();
   const { sharingApi } = useServices();
   const showGrant = useShowGrant(vehicleId);
   const showToast = useShowToast();
-  const { control, formState, handleSubmit, reset, setError } = useForm({
+  const revokedCount = useGrants(vehicleId).data?.filter(({ status }) => status === 'revoked').length ?? 0;
+  const { clearErrors, control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { email: '', includeRoute: false },
     resolver: valibotResolver(grantRequestSchema),
   });
@@ -32,6 +33,9 @@ export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode 
   useEffect(() => {
     if (formState.isSubmitSuccessful) reset();
   }, [formState.isSubmitSuccessful, reset]);
+
+  // "This person already has access" can be untrue after a revocation.
+  useEffect(() => clearErrors('email'), [revokedCount, clearErrors]);
 
   async function sendInvitation(request: GrantRequest): Promise<void> {
     try {

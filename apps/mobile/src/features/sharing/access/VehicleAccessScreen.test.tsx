@@ -89,6 +89,21 @@ describe('inviting', () => {
     expect(screen.getByLabelText('Their e-mail')).toHaveDisplayValue('tuner@example.com');
   });
 
+  it('clears "already has access" when that access is revoked', async () => {
+    const { api, sendInvitation, pressButton } = await renderAccess({ grants: [ACTIVE_GRANT] });
+    const message = 'This person already has access.';
+    api.createGrant.mockRejectedValue(new ApiError({ status: 409, message, field: 'email' }));
+    await sendInvitation('tuner@example.com');
+    await screen.findByText(message);
+    api.listGrants.mockResolvedValue([{ ...ACTIVE_GRANT, status: 'revoked' }]);
+
+    await pressButton('Revoke tuner@example.com');
+    await pressButton('Revoke access');
+
+    expect(await screen.findByText('Access revoked')).toBeOnTheScreen();
+    expect(screen.queryByText(message)).not.toBeOnTheScreen();
+  });
+
   it('asks before a typed address is lost', async () => {
     const { typeEmail, pressButton } = await renderAccess();
     await typeEmail('tuner');
