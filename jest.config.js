@@ -20,7 +20,7 @@ const nodeProject = {
 
 const nativeProject = {
   rootDir: 'apps/mobile',
-  setupFilesAfterEnv: ['<rootDir>/test/setUpNativeLibraries.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/mocks/setUpNativeLibraries.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${NATIVE_SOURCE_PACKAGES.join('|')}))`,

@@ -1,7 +1,7 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 import fc from 'fast-check';
 
-import { startSignedInPhone } from '../../apps/mobile/test/syncPhone';
+import { startSignedInPhone } from '../../apps/mobile/test/sync/syncPhone';
 import { describeEachBackend } from './backends';
 
 // One test sends several thousand requests to the real server.

@@ -1,8 +1,8 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
-import { OIL_ALERT_EVENT } from '../../apps/mobile/test/storeDrive';
-import { THREE_CHUNKS } from '../../apps/mobile/test/syncData';
-import { startSignedInPhone } from '../../apps/mobile/test/syncPhone';
+import { OIL_ALERT_EVENT } from '../../apps/mobile/test/data/storeDrive';
+import { THREE_CHUNKS } from '../../apps/mobile/test/sync/syncData';
+import { startSignedInPhone } from '../../apps/mobile/test/sync/syncPhone';
 import { describeEachBackend } from './backends';
 
 const DRIVE_UPLOAD_REQUESTS = ['upsertDrive', 'putChunk', 'putChunk', 'putChunk', 'completeDrive'];

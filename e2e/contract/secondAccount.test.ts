@@ -1,5 +1,5 @@
-import { THREE_CHUNKS } from '../../apps/mobile/test/syncData';
-import { startSignedInPhone } from '../../apps/mobile/test/syncPhone';
+import { THREE_CHUNKS } from '../../apps/mobile/test/sync/syncData';
+import { startSignedInPhone } from '../../apps/mobile/test/sync/syncPhone';
 import { describeEachBackend } from './backends';
 
 const EMPTY_SNAPSHOT = { vehicles: [], drives: [], deletedVehicleIds: [], deletedDriveIds: [] };

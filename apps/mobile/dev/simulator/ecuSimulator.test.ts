@@ -1,5 +1,5 @@
-import { connectSimulator } from '../../test/connectSimulator';
-import { startRecordedDrive } from '../../test/recordingFixture';
+import { connectSimulator } from '../../test/runtime/connectSimulator';
+import { startRecordedDrive } from '../../test/runtime/recordingFixture';
 import { JSON_LOGGER } from '../fakes/fakePeripherals';
 
 async function recordSimulator(...simulatorOptions) {

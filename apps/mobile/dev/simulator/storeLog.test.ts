@@ -1,4 +1,4 @@
-import { startRecordingFixture } from '../../test/recordingFixture';
+import { startRecordingFixture } from '../../test/runtime/recordingFixture';
 import { storeLog } from './storeLog';
 
 const HOT_OIL_LOG = 't_ms,oilTemp\n0,125\n1000,126\n2000,127\n3000,128\n';

@@ -1,5 +1,5 @@
 import { createNodeSqlDatabase } from '../../dev/fakes/nodeSqlDatabase';
-import { OIL_ALERT_EVENT, storeDrive } from '../../test/storeDrive';
+import { OIL_ALERT_EVENT, storeDrive } from '../../test/data/storeDrive';
 import { openDatabase } from './database';
 import { createDriveRepository } from './driveRepository';
 

@@ -1,7 +1,7 @@
 import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
 import { storeGeneratedDrive } from '../../dev/simulator/storeGeneratedDrive';
-import { rememberInterface } from '../../test/rememberInterface';
-import { startTestRuntime } from '../../test/startTestRuntime';
+import { rememberInterface } from '../../test/runtime/rememberInterface';
+import { startTestRuntime } from '../../test/runtime/startTestRuntime';
 
 const DETAILS = { name: 'Silvia', make: 'Nissan', model: 'S15', year: 1999 };
 const VEHICLE = { ...DETAILS, id: '7d0c2c5e-6a51-4f0b-9a43-2f1f0e8c9b11', ownerId: null, createdAt: 5_000 };

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderLiveApp } from '../../test/renderLiveApp';
+import { renderLiveApp } from '../../test/screens/renderLiveApp';
 
 /** Renders `url` during a recording with an active alert. */
 async function createFixture(url = '/') {

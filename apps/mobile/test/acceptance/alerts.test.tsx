@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getNotificationTitles, readAlertEvents } from '../alertRecords';
-import { renderLiveApp } from '../renderLiveApp';
+import { getNotificationTitles, readAlertEvents } from '../runtime/alertRecords';
+import { renderLiveApp } from '../screens/renderLiveApp';
 
 async function renderAfterOilSequence(oilTemps) {
   const app = await renderLiveApp();

@@ -1,7 +1,7 @@
 import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
-import { getNotificationTitles } from '../alertRecords';
-import { connectSimulator } from '../connectSimulator';
-import { MINUTE_MS, startRecordingFixture } from '../recordingFixture';
+import { getNotificationTitles } from '../runtime/alertRecords';
+import { connectSimulator } from '../runtime/connectSimulator';
+import { MINUTE_MS, startRecordingFixture } from '../runtime/recordingFixture';
 
 describe('a suspended app that records for 20 minutes and disconnects once', () => {
   let app;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createColumn } from '../../../../packages/core/test/sampleColumns';
-import { dragCursor } from '../chartGestures';
-import { renderDriveDetail } from '../renderDriveDetail';
+import { dragCursor } from '../screens/chartGestures';
+import { renderDriveDetail } from '../screens/renderDriveDetail';
 
 const SAMPLE_COUNT = 2_001;
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { JSON_LOGGER, SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
 import { createNodeServices } from '../../dev/nodeServices';
-import { connectSimulator } from '../connectSimulator';
-import { rememberInterface } from '../rememberInterface';
-import { renderApp } from '../renderApp';
+import { connectSimulator } from '../runtime/connectSimulator';
+import { rememberInterface } from '../runtime/rememberInterface';
+import { renderApp } from '../screens/renderApp';
 
 const FRESH_INSTALL = { safetyAcknowledged: false, hasCompletedSetup: false };
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderLiveApp } from '../renderLiveApp';
+import { renderLiveApp } from '../screens/renderLiveApp';
 
 it('acceptance check 12: drive safety', async () => {
   const { user, getPathname } = await renderLiveApp({ channelOverrides: { speed: 50 } });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { connectSimulator } from '../connectSimulator';
-import { renderSyncApp } from '../renderSyncApp';
+import { connectSimulator } from '../runtime/connectSimulator';
+import { renderSyncApp } from '../screens/renderSyncApp';
 
 it('acceptance check 8: offline sync', async () => {
   const app = await renderSyncApp({ url: '/', prepare: connectSimulator });

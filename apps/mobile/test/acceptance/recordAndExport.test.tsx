@@ -2,8 +2,8 @@ import { CHANNEL_KEYS } from '@engine-telemetry/core/telemetry/channels';
 import { screen } from '@testing-library/react-native';
 
 import { storeGeneratedDrive } from '../../dev/simulator/storeGeneratedDrive';
-import { connectSimulator } from '../connectSimulator';
-import { renderApp } from '../renderApp';
+import { connectSimulator } from '../runtime/connectSimulator';
+import { renderApp } from '../screens/renderApp';
 
 describe('acceptance check 6: record without GPS', () => {
   async function recordWithLocationDenied() {

@@ -4,7 +4,7 @@ import BleManager, { resetMock } from 'react-native-ble-manager';
 import { createBleManagerAdapter } from './bleManagerAdapter';
 
 jest.mock('react-native-ble-manager', () =>
-  jest.requireActual('../../../test/createBleManagerMock').createBleManagerMock(),
+  jest.requireActual('../../../test/mocks/createBleManagerMock').createBleManagerMock(),
 );
 
 const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } = PermissionsAndroid.PERMISSIONS;

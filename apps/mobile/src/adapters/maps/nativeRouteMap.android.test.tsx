@@ -1,7 +1,7 @@
 import { Camera } from '@maplibre/maplibre-react-native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createRouteMapProps } from '../../../test/routeMapProps';
+import { createRouteMapProps } from '../../../test/data/routeMapProps';
 import { createNativeRouteMap } from './nativeRouteMap.android';
 
 jest.mock('@maplibre/maplibre-react-native', () => ({

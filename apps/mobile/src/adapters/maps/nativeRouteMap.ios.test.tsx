@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 
-import { createRouteMapProps } from '../../../test/routeMapProps';
+import { createRouteMapProps } from '../../../test/data/routeMapProps';
 import { createNativeRouteMap } from './nativeRouteMap.ios';
 
 jest.mock('react-native-maps', () => ({

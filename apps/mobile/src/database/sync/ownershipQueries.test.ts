@@ -1,4 +1,4 @@
-import { createSyncFixture, startSyncPhone } from '../../../test/syncPhone';
+import { createSyncFixture, startSyncPhone } from '../../../test/sync/syncPhone';
 
 /** A phone that has one vehicle and one drive from before its sign-in. */
 async function createUnownedRowFixture() {

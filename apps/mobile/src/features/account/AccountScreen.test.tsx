@@ -2,9 +2,9 @@ import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderSyncApp } from '../../../test/renderSyncApp';
-import { OWNER_CREDENTIALS } from '../../../test/syncData';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { renderSyncApp } from '../../../test/screens/renderSyncApp';
+import { OWNER_CREDENTIALS } from '../../../test/sync/syncData';
 
 function renderAccount(prepare = undefined) {
   return renderSyncApp({ url: '/settings/account', prepare });

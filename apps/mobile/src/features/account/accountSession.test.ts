@@ -1,12 +1,12 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 
-import { OTHER_CREDENTIALS, OWNER_CREDENTIALS, THREE_CHUNKS } from '../../../test/syncData';
+import { OTHER_CREDENTIALS, OWNER_CREDENTIALS, THREE_CHUNKS } from '../../../test/sync/syncData';
 import {
   createSyncedDriveFixture,
   createSyncFixture,
   startSignedInPhone,
   startSyncPhone,
-} from '../../../test/syncPhone';
+} from '../../../test/sync/syncPhone';
 
 const SIGNED_IN_STATE = { user: { email: 'owner@example.com' }, isSessionExpired: false };
 const LOCAL_DRIVE = { ownerId: null, syncState: 'local', hasOnlineCopy: false, vehicleName: 'Silvia S15' };

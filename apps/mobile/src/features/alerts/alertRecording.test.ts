@@ -1,6 +1,6 @@
-import { readAlertEvents } from '../../../test/alertRecords';
-import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/recordingFixture';
-import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
+import { readAlertEvents } from '../../../test/runtime/alertRecords';
+import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/runtime/recordingFixture';
+import { setDatabaseReadOnly } from '../../../test/runtime/setDatabaseReadOnly';
 
 const HOT_OIL = { oilTemp: 125 };
 

@@ -1,9 +1,9 @@
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 
 import { createNodeServices } from '../../../dev/nodeServices';
-import { getNotificationTitles, isAlarmPlaying, readAlertEvents } from '../../../test/alertRecords';
-import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
-import { startLiveRuntime } from '../../../test/startLiveRuntime';
+import { getNotificationTitles, isAlarmPlaying, readAlertEvents } from '../../../test/runtime/alertRecords';
+import { setDatabaseReadOnly } from '../../../test/runtime/setDatabaseReadOnly';
+import { startLiveRuntime } from '../../../test/runtime/startLiveRuntime';
 
 async function startWithOilAlert(options) {
   const app = await startLiveRuntime(options);

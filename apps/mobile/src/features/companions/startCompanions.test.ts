@@ -2,8 +2,8 @@ import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { createNodeServices } from '../../../dev/nodeServices';
-import { startLiveRuntime } from '../../../test/startLiveRuntime';
-import { startTestRuntime } from '../../../test/startTestRuntime';
+import { startLiveRuntime } from '../../../test/runtime/startLiveRuntime';
+import { startTestRuntime } from '../../../test/runtime/startTestRuntime';
 import { createEventChannel } from '../../services/eventChannel';
 
 function findDisplay(services, kind) {

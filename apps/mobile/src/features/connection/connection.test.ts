@@ -1,7 +1,7 @@
 import { INCOMPATIBLE_DEVICE, JSON_LOGGER, SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { createNodeServices } from '../../../dev/nodeServices';
-import { rememberInterface } from '../../../test/rememberInterface';
-import { startConnection, startLiveConnection } from '../../../test/startConnection';
+import { rememberInterface } from '../../../test/runtime/rememberInterface';
+import { startConnection, startLiveConnection } from '../../../test/runtime/startConnection';
 
 const toIdentity = ({ id, name }) => ({ id, displayName: name });
 

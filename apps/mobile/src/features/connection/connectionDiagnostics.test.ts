@@ -1,4 +1,4 @@
-import { startLinkedConnection, startLiveConnection } from '../../../test/startConnection';
+import { startLinkedConnection, startLiveConnection } from '../../../test/runtime/startConnection';
 
 it('counts the frames of each complete second', async () => {
   const { clock, connection, sendFrames } = await startLinkedConnection();

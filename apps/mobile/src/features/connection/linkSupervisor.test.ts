@@ -1,7 +1,7 @@
 import { EMPTY_VALUES } from '@engine-telemetry/core/telemetry/channels';
 
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
-import { startLinkedConnection, startLiveConnection } from '../../../test/startConnection';
+import { startLinkedConnection, startLiveConnection } from '../../../test/runtime/startConnection';
 import { BluetoothError } from '../../services/bluetoothAdapter';
 
 function recordAttemptTimes({ adapter, clock }) {

@@ -1,4 +1,4 @@
-import { startConnection } from '../../../test/startConnection';
+import { startConnection } from '../../../test/runtime/startConnection';
 
 async function startScanning() {
   const fixture = await startConnection();

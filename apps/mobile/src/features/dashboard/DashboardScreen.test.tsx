@@ -1,8 +1,8 @@
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { renderLiveApp } from '../../../test/renderLiveApp';
+import { renderApp } from '../../../test/screens/renderApp';
+import { renderLiveApp } from '../../../test/screens/renderLiveApp';
 
 function getButton(name) {
   return screen.getByRole('button', { name });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { countDashboardRenders } from '../../../test/countDashboardRenders';
+import { countDashboardRenders } from '../../../test/screens/countDashboardRenders';
 
 const OPTIONS = { seed: 1, secondCount: 3, hasAlertAndRecording: true };
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
-import { rememberInterface } from '../../../test/rememberInterface';
-import { renderApp } from '../../../test/renderApp';
+import { rememberInterface } from '../../../test/runtime/rememberInterface';
+import { renderApp } from '../../../test/screens/renderApp';
 
 /** Three valid frames, with one damaged frame before the last. */
 const NOTIFICATIONS_HEX = ['01a30d7a2b01a3', '0d7a2b', '01a30d7a0001a30d7a2b'];

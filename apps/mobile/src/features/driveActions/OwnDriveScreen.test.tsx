@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
-import { storeDrive } from '../../../test/storeDrive';
-import { storeVehicle } from '../../../test/storeVehicle';
-import { storeSyncedDrive } from '../../../test/storeSyncedDrive';
+import { storeDrive } from '../../../test/data/storeDrive';
+import { storeVehicle } from '../../../test/data/storeVehicle';
+import { setDatabaseReadOnly } from '../../../test/runtime/setDatabaseReadOnly';
+import { renderApp } from '../../../test/screens/renderApp';
+import { storeSyncedDrive } from '../../../test/sync/storeSyncedDrive';
 
 /** Opens the drive "Track session", which `prepare` stores, from History. */
 async function openDrive(prepare = ({ runtime }) => storeDrive(runtime.database)) {

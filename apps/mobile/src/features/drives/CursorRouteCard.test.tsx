@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createColumn, repeatValue } from '../../../../../packages/core/test/sampleColumns';
-import { renderDriveDetail } from '../../../test/renderDriveDetail';
+import { renderDriveDetail } from '../../../test/screens/renderDriveDetail';
 
 const SAMPLES_PER_LAP = 600;
 /** Three laps of a minute, so the cursor starts in the second lap, at 1:30. */

@@ -3,9 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createColumn, createRamp, repeatValue } from '../../../../../packages/core/test/sampleColumns';
-import { dragCursor, pinchChart } from '../../../test/chartGestures';
-import { renderDriveDetail } from '../../../test/renderDriveDetail';
-import { OIL_ALERT_EVENT } from '../../../test/storeDrive';
+import { OIL_ALERT_EVENT } from '../../../test/data/storeDrive';
+import { dragCursor, pinchChart } from '../../../test/screens/chartGestures';
+import { renderDriveDetail } from '../../../test/screens/renderDriveDetail';
 
 /** The last sample is at 3:00, so the cursor starts at 1:30. */
 const SAMPLE_COUNT = 1_801;

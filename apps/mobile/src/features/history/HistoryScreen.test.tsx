@@ -2,9 +2,9 @@ import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { OIL_ALERT_EVENT, storeDrive } from '../../../test/storeDrive';
-import { storeVehicle } from '../../../test/storeVehicle';
+import { OIL_ALERT_EVENT, storeDrive } from '../../../test/data/storeDrive';
+import { storeVehicle } from '../../../test/data/storeVehicle';
+import { renderApp } from '../../../test/screens/renderApp';
 
 const EMPTY_TEXT = 'No drives yet – tap Record on the dashboard.';
 

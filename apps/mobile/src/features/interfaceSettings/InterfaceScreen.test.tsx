@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderApp } from '../../../test/renderApp';
-import { storeVehicle } from '../../../test/storeVehicle';
+import { storeVehicle } from '../../../test/data/storeVehicle';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { renderApp } from '../../../test/screens/renderApp';
 
 function renderInterfaceSettings({ speed = 0 } = {}) {
   return renderApp({

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderApp } from '../../../test/renderApp';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { renderApp } from '../../../test/screens/renderApp';
 
 describe('the crash report switch', () => {
   it('stops the reporter', async () => {

@@ -1,7 +1,7 @@
 import { JSON_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { encodeJsonFrame } from '../../../dev/jsonProfile';
-import { connectSimulator } from '../../../test/connectSimulator';
-import { startTestRuntime } from '../../../test/startTestRuntime';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { startTestRuntime } from '../../../test/runtime/startTestRuntime';
 
 const REPORT_INTERVAL_MS = 300_000;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
-import { renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/screens/renderApp';
 
 function getTopScreenProps() {
   return screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props;

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
 import { createNodeServices } from '../../../dev/nodeServices';
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderApp } from '../../../test/renderApp';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { renderApp } from '../../../test/screens/renderApp';
 
 async function renderFirstLaunch({ bluetoothState = {}, permissionState = {} } = {}) {
   const services = createNodeServices();

@@ -1,6 +1,6 @@
 import { createNodeServices } from '../../../dev/nodeServices';
-import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
-import { startTestRuntime } from '../../../test/startTestRuntime';
+import { setDatabaseReadOnly } from '../../../test/runtime/setDatabaseReadOnly';
+import { startTestRuntime } from '../../../test/runtime/startTestRuntime';
 
 it('keeps a changed preference after a restart', async () => {
   const { services, runtime } = await startTestRuntime();

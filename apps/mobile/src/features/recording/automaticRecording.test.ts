@@ -1,4 +1,4 @@
-import { MINUTE_MS, startRecordingFixture } from '../../../test/recordingFixture';
+import { MINUTE_MS, startRecordingFixture } from '../../../test/runtime/recordingFixture';
 
 const RUNNING = { rpm: 900 };
 const STOPPED = { rpm: 0 };

@@ -1,4 +1,4 @@
-import { startRecordedDrive } from '../../../test/recordingFixture';
+import { startRecordedDrive } from '../../../test/runtime/recordingFixture';
 
 const getRisingRpm = (index) => ({ rpm: 1_000 + index });
 

@@ -1,6 +1,6 @@
 import { setDatabaseFull } from '../../../dev/simulator/setDatabaseFull';
-import { getNotificationTitles } from '../../../test/alertRecords';
-import { MINUTE_MS, startRecordedDrive } from '../../../test/recordingFixture';
+import { getNotificationTitles } from '../../../test/runtime/alertRecords';
+import { MINUTE_MS, startRecordedDrive } from '../../../test/runtime/recordingFixture';
 
 const READINGS = { rpm: 3_450, oilTemp: 98, coolantTemp: 88, battery: 13.85, afr: 13.1 };
 

@@ -1,7 +1,7 @@
 import { SERIAL_LOGGER } from '../../../dev/fakes/fakePeripherals';
-import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/recordingFixture';
-import { rememberInterface } from '../../../test/rememberInterface';
-import { storeVehicle } from '../../../test/storeVehicle';
+import { storeVehicle } from '../../../test/data/storeVehicle';
+import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/runtime/recordingFixture';
+import { rememberInterface } from '../../../test/runtime/rememberInterface';
 
 const IDLE = { rpm: 900 };
 

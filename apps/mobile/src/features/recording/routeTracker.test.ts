@@ -1,5 +1,5 @@
 import { createNodeServices } from '../../../dev/nodeServices';
-import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/recordingFixture';
+import { MINUTE_MS, startRecordedDrive, startRecordingFixture } from '../../../test/runtime/recordingFixture';
 
 const WITH_GPS = { preferences: { gpsEnabled: true } };
 

@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { createRouteMapProps } from '../../../test/routeMapProps';
-import { startTestRuntime } from '../../../test/startTestRuntime';
+import { createRouteMapProps } from '../../../test/data/routeMapProps';
+import { startTestRuntime } from '../../../test/runtime/startTestRuntime';
 import { AppProviders } from '../../runtime/AppProviders';
 import { RouteCard } from './RouteCard';
 

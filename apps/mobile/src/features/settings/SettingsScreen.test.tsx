@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { renderLiveApp } from '../../../test/renderLiveApp';
+import { renderApp } from '../../../test/screens/renderApp';
+import { renderLiveApp } from '../../../test/screens/renderLiveApp';
 
 async function selectOptions(rowName, optionNames) {
   const { runtime, user } = await renderApp({ url: '/settings' });

@@ -2,7 +2,7 @@ import { ApiError, NetworkError } from '@engine-telemetry/core/api/apiErrors';
 import type { CreatedShareLink } from '@engine-telemetry/core/api/sharingEndpoints';
 import { act, screen } from '@testing-library/react-native';
 
-import { renderSharingApp } from '../../../test/renderSharingApp';
+import { renderSharingApp } from '../../../test/screens/renderSharingApp';
 
 const LINK: CreatedShareLink = {
   id: 'link',

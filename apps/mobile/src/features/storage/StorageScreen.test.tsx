@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/renderApp';
-import { storeDrive } from '../../../test/storeDrive';
-import { storeSyncedDrive } from '../../../test/storeSyncedDrive';
+import { storeDrive } from '../../../test/data/storeDrive';
+import { renderApp } from '../../../test/screens/renderApp';
+import { storeSyncedDrive } from '../../../test/sync/storeSyncedDrive';
 
 async function renderStorage(prepare) {
   const app = await renderApp({ url: '/settings/storage', prepare });

@@ -1,7 +1,7 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderSyncApp } from '../../../test/renderSyncApp';
+import { renderSyncApp } from '../../../test/screens/renderSyncApp';
 
 const stallRequest = () => new Promise(() => undefined);
 

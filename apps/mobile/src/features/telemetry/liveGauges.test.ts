@@ -1,4 +1,4 @@
-import { startLiveRuntime } from '../../../test/startLiveRuntime';
+import { startLiveRuntime } from '../../../test/runtime/startLiveRuntime';
 
 function getGauges({ runtime }) {
   return runtime.liveGauges.store.getState().gauges;

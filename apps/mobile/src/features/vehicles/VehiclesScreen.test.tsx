@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { storeGeneratedDrive } from '../../../dev/simulator/storeGeneratedDrive';
-import { connectSimulator } from '../../../test/connectSimulator';
-import { renderApp } from '../../../test/renderApp';
-import { setDatabaseReadOnly } from '../../../test/setDatabaseReadOnly';
-import { storeVehicle } from '../../../test/storeVehicle';
+import { storeVehicle } from '../../../test/data/storeVehicle';
+import { connectSimulator } from '../../../test/runtime/connectSimulator';
+import { setDatabaseReadOnly } from '../../../test/runtime/setDatabaseReadOnly';
+import { renderApp } from '../../../test/screens/renderApp';
 
 const ACCOUNT = { id: '0b9f6a52-3c1d-4e87-b0a4-6d2e91c7f358', email: 'owner@example.com' };
 

@@ -1,9 +1,9 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 import { screen } from '@testing-library/react-native';
 
-import { connectSimulator } from '../../../../test/connectSimulator';
-import { renderSyncApp } from '../../../../test/renderSyncApp';
-import { OWNER_CREDENTIALS } from '../../../../test/syncData';
+import { connectSimulator } from '../../../../test/runtime/connectSimulator';
+import { renderSyncApp } from '../../../../test/screens/renderSyncApp';
+import { OWNER_CREDENTIALS } from '../../../../test/sync/syncData';
 
 const NEW_EMAIL = 'new@example.com';
 

@@ -1,9 +1,9 @@
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 
-import { getNotificationTitles, isAlarmPlaying } from '../../../../test/alertRecords';
-import { renderApp } from '../../../../test/renderApp';
-import { renderLiveApp } from '../../../../test/renderLiveApp';
+import { getNotificationTitles, isAlarmPlaying } from '../../../../test/runtime/alertRecords';
+import { renderApp } from '../../../../test/screens/renderApp';
+import { renderLiveApp } from '../../../../test/screens/renderLiveApp';
 
 const url = '/settings/alerts';
 

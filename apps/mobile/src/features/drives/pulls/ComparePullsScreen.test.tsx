@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createColumn, repeatValue, toChunks } from '../../../../../../packages/core/test/sampleColumns';
-import { dragCursor } from '../../../../test/chartGestures';
-import { renderDriveDetail } from '../../../../test/renderDriveDetail';
-import { storeDrive } from '../../../../test/storeDrive';
-import { storeVehicle } from '../../../../test/storeVehicle';
+import { storeDrive } from '../../../../test/data/storeDrive';
+import { storeVehicle } from '../../../../test/data/storeVehicle';
+import { dragCursor } from '../../../../test/screens/chartGestures';
+import { renderDriveDetail } from '../../../../test/screens/renderDriveDetail';
 
 /** Every 10 s, a pull from 3,000 to 6,900 rpm. Boost is `boostAt5000Rpm` scaled by the engine speed. */
 function createPullColumns(pullCount: number, boostAt5000Rpm = 1) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setDatabaseFull } from '../../../../dev/simulator/setDatabaseFull';
-import { renderLiveApp } from '../../../../test/renderLiveApp';
+import { renderLiveApp } from '../../../../test/screens/renderLiveApp';
 
 async function pressRecord(channelOverrides = {}) {
   const app = await renderLiveApp({ channelOverrides });

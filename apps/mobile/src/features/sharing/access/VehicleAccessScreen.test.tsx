@@ -2,8 +2,8 @@ import { ApiError, NetworkError } from '@engine-telemetry/core/api/apiErrors';
 import type { Grant } from '@engine-telemetry/core/api/sharingEndpoints';
 import { act, screen } from '@testing-library/react-native';
 
-import { connectSimulator } from '../../../../test/connectSimulator';
-import { renderSharingApp } from '../../../../test/renderSharingApp';
+import { connectSimulator } from '../../../../test/runtime/connectSimulator';
+import { renderSharingApp } from '../../../../test/screens/renderSharingApp';
 
 const ACTIVE_GRANT: Grant = {
   id: 'grant',

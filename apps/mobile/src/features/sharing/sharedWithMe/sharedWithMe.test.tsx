@@ -5,8 +5,8 @@ import { generateDrive } from '@engine-telemetry/core/dev/generateDrive';
 import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../test/renderApp';
-import { renderSharingApp } from '../../../../test/renderSharingApp';
+import { renderApp } from '../../../../test/screens/renderApp';
+import { renderSharingApp } from '../../../../test/screens/renderSharingApp';
 
 const NOT_FOUND_ERROR = new ApiError({ status: 404, message: 'Not found.' });
 const RECORDING = generateDrive({ seed: 1, durationMs: 30_000, hasRoute: false });

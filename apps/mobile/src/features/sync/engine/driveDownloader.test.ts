@@ -1,8 +1,8 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
-import { OIL_ALERT_EVENT } from '../../../../test/storeDrive';
-import { THREE_CHUNKS } from '../../../../test/syncData';
-import { createSyncFixture, startSignedInPhone } from '../../../../test/syncPhone';
+import { OIL_ALERT_EVENT } from '../../../../test/data/storeDrive';
+import { THREE_CHUNKS } from '../../../../test/sync/syncData';
+import { createSyncFixture, startSignedInPhone } from '../../../../test/sync/syncPhone';
 
 const TEN_CHUNKS = Array.from({ length: 10 }, (_chunk, chunkIndex) => ({
   sampleCount: 600,

@@ -1,8 +1,12 @@
 import { NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
 import { createFakeSyncApi } from '../../../../dev/fakes/fakeSyncApi';
-import { THREE_CHUNKS } from '../../../../test/syncData';
-import { createSyncedDriveFixture, createSyncFixture, startSignedInPhone } from '../../../../test/syncPhone';
+import { THREE_CHUNKS } from '../../../../test/sync/syncData';
+import {
+  createSyncedDriveFixture,
+  createSyncFixture,
+  startSignedInPhone,
+} from '../../../../test/sync/syncPhone';
 
 async function createTwoPhoneFixture() {
   const fixture = await createSyncedDriveFixture();

@@ -1,8 +1,8 @@
 import { ApiError } from '@engine-telemetry/core/api/apiErrors';
 
-import { OIL_ALERT_EVENT } from '../../../../test/storeDrive';
-import { THREE_CHUNKS } from '../../../../test/syncData';
-import { createSyncedDriveFixture, createSyncFixture } from '../../../../test/syncPhone';
+import { OIL_ALERT_EVENT } from '../../../../test/data/storeDrive';
+import { THREE_CHUNKS } from '../../../../test/sync/syncData';
+import { createSyncedDriveFixture, createSyncFixture } from '../../../../test/sync/syncPhone';
 
 describe('pushDrive', () => {
   it('sends no samples for a rename', async () => {

@@ -1,6 +1,6 @@
-import { connectSimulator } from '../../../../test/connectSimulator';
-import { OTHER_CREDENTIALS, OWNER_CREDENTIALS } from '../../../../test/syncData';
-import { createSyncFixture } from '../../../../test/syncPhone';
+import { connectSimulator } from '../../../../test/runtime/connectSimulator';
+import { OTHER_CREDENTIALS, OWNER_CREDENTIALS } from '../../../../test/sync/syncData';
+import { createSyncFixture } from '../../../../test/sync/syncPhone';
 
 /** The owner is signed in and has recorded 2 s in a synced vehicle. */
 async function startSignedInRecording() {

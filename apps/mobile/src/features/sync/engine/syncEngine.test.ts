@@ -1,8 +1,8 @@
 import { ApiError, NetworkError } from '@engine-telemetry/core/api/apiErrors';
 
-import { connectSimulator } from '../../../../test/connectSimulator';
-import { THREE_CHUNKS } from '../../../../test/syncData';
-import { createSyncedDriveFixture, createSyncFixture, startSyncPhone } from '../../../../test/syncPhone';
+import { connectSimulator } from '../../../../test/runtime/connectSimulator';
+import { THREE_CHUNKS } from '../../../../test/sync/syncData';
+import { createSyncedDriveFixture, createSyncFixture, startSyncPhone } from '../../../../test/sync/syncPhone';
 
 const RATE_LIMIT_ERROR = new ApiError({ status: 429, message: 'Too many requests.', retryAfterMs: 120_000 });
 

@@ -5,7 +5,7 @@ import {
   UnreadableResponseError,
 } from '@engine-telemetry/core/api/apiErrors';
 
-import { createSyncedDriveFixture, createSyncFixture } from '../../../../test/syncPhone';
+import { createSyncedDriveFixture, createSyncFixture } from '../../../../test/sync/syncPhone';
 
 function createApiError(status: number) {
   return new ApiError({ status, message: 'Text of the server.' });

@@ -1,4 +1,4 @@
-import type { NodeServices } from '../dev/nodeServices';
+import type { NodeServices } from '../../dev/nodeServices';
 
 /** While `isReadOnly`, every write to the app's database rejects. */
 export function setDatabaseReadOnly({ sqlDatabase }: NodeServices, isReadOnly: boolean) {

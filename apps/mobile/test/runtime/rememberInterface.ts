@@ -1,4 +1,4 @@
-import { SERIAL_LOGGER } from '../dev/fakes/fakePeripherals';
+import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
 import type { TestApp } from './startTestRuntime';
 
 /** Remembers a fake peripheral and lets the connection subscribe to it. It can be `renderApp`'s `prepare`. */

@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
 
-import { createNodeServices } from '../dev/nodeServices';
+import { createNodeServices } from '../../dev/nodeServices';
+import { createSyncActions } from '../sync/syncActions';
+import { OWNER_CREDENTIALS } from '../sync/syncData';
+import type { SyncPhone } from '../sync/syncPhone';
+import { observeSyncRequests } from '../sync/syncRequests';
 import { renderApp } from './renderApp';
-import { createSyncActions } from './syncActions';
-import { OWNER_CREDENTIALS } from './syncData';
-import type { SyncPhone } from './syncPhone';
-import { observeSyncRequests } from './syncRequests';
 
 interface SyncAppOptions {
   url: string;

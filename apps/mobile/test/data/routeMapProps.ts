@@ -1,6 +1,6 @@
 import { THEMES } from '@engine-telemetry/core/theme/tokens';
 
-import type { RouteMapProps } from '../src/services/routeMap';
+import type { RouteMapProps } from '../../src/services/routeMap';
 
 /** A slow segment and a fast one, with a break between them. */
 export function createRouteMapProps(overrides: Partial<RouteMapProps> = {}): RouteMapProps {

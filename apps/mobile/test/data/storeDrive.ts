@@ -5,10 +5,10 @@ import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { getDurationMs } from '@engine-telemetry/core/drives/sampleTiming';
 import { summarizeDrive } from '@engine-telemetry/core/drives/summarizeDrive';
 
-import { insertAlertEvent } from '../src/database/alertEventRepository';
-import type { Database } from '../src/database/database';
-import { writeChunk, writeOverview } from '../src/database/driveContents';
-import type { SqlValue } from '../src/services/sqlDatabase';
+import { insertAlertEvent } from '../../src/database/alertEventRepository';
+import type { Database } from '../../src/database/database';
+import { writeChunk, writeOverview } from '../../src/database/driveContents';
+import type { SqlValue } from '../../src/services/sqlDatabase';
 
 export interface DriveOptions {
   name?: string;

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { SERIAL_LOGGER } from '../dev/fakes/fakePeripherals';
-import { GaugeTile } from '../src/features/dashboard/gauges/GaugeTile';
-import { rememberInterface } from './rememberInterface';
+import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
+import { GaugeTile } from '../../src/features/dashboard/gauges/GaugeTile';
+import { generateSerialStream, getNotifications } from '../data/serialStream';
+import { rememberInterface } from '../runtime/rememberInterface';
 import { renderApp } from './renderApp';
-import { generateSerialStream, getNotifications } from './serialStream';
 
 /** In these seconds, which are not counted, the connection turns Live, the car moves off and an alert fires. */
 const WARM_UP_SECOND_COUNT = 4;

@@ -1,4 +1,4 @@
-import type { TestApp } from './startTestRuntime';
+import type { TestApp } from '../runtime/startTestRuntime';
 import { createSyncActions } from './syncActions';
 import { OWNER_CREDENTIALS } from './syncData';
 

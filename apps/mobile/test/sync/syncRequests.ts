@@ -1,5 +1,5 @@
-import { interceptRequests, type RequestInterceptor } from '../dev/fakes/interceptRequests';
-import type { NodeServices } from '../dev/nodeServices';
+import { interceptRequests, type RequestInterceptor } from '../../dev/fakes/interceptRequests';
+import type { NodeServices } from '../../dev/nodeServices';
 
 /** Logs the sync requests of `services`, and lets a test fail or delay them. Call it before the runtime starts. */
 export function observeSyncRequests(services: NodeServices) {

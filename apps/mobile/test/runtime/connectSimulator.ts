@@ -1,5 +1,5 @@
-import { SERIAL_LOGGER } from '../dev/fakes/fakePeripherals';
-import type { ChannelOverrides } from '../dev/simulator/ecuSimulator';
+import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
+import type { ChannelOverrides } from '../../dev/simulator/ecuSimulator';
 import { rememberInterface } from './rememberInterface';
 import type { TestApp } from './startTestRuntime';
 

@@ -1,4 +1,4 @@
-import type { ChannelOverrides, EcuSimulator } from '../dev/simulator/ecuSimulator';
+import type { ChannelOverrides, EcuSimulator } from '../../dev/simulator/ecuSimulator';
 import { connectSimulator } from './connectSimulator';
 import { startTestRuntime, type RuntimeOptions } from './startTestRuntime';
 

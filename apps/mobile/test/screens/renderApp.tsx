@@ -4,13 +4,13 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
-import { AppProviders } from '../src/runtime/AppProviders';
-import { startTestRuntime, type RuntimeOptions, type TestApp } from './startTestRuntime';
+import { AppProviders } from '../../src/runtime/AppProviders';
+import { startTestRuntime, type RuntimeOptions, type TestApp } from '../runtime/startTestRuntime';
 
 // expo-router's testing library installs a Reanimated mock that lacks functions which the tile editor needs.
 jest.dontMock('react-native-reanimated');
 
-const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
 
 export interface RenderOptions extends RuntimeOptions {
   url?: string;

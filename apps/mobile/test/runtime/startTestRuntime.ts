@@ -1,8 +1,8 @@
-import { createNodeServices, type NodeServices } from '../dev/nodeServices';
-import { openDatabase } from '../src/database/database';
-import { createPreferenceRepository } from '../src/database/preferenceRepository';
-import type { PreferenceValues } from '../src/features/preferences/preferenceSchema';
-import { createAppRuntime, type AppRuntime } from '../src/runtime/appRuntime';
+import { createNodeServices, type NodeServices } from '../../dev/nodeServices';
+import { openDatabase } from '../../src/database/database';
+import { createPreferenceRepository } from '../../src/database/preferenceRepository';
+import type { PreferenceValues } from '../../src/features/preferences/preferenceSchema';
+import { createAppRuntime, type AppRuntime } from '../../src/runtime/appRuntime';
 
 export interface TestApp {
   services: NodeServices;

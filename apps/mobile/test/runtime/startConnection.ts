@@ -1,7 +1,7 @@
 import { encodeFrames, type WireValues } from '@engine-telemetry/core/dev/frameEncoder';
 
 import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
-import { SERIAL_LOGGER } from '../dev/fakes/fakePeripherals';
+import { SERIAL_LOGGER } from '../../dev/fakes/fakePeripherals';
 import { rememberInterface } from './rememberInterface';
 import { startTestRuntime, type RuntimeOptions } from './startTestRuntime';
 

@@ -1,5 +1,5 @@
-import type { StoredVehicle } from '../src/database/vehicleRepository';
-import type { TestApp } from './startTestRuntime';
+import type { StoredVehicle } from '../../src/database/vehicleRepository';
+import type { TestApp } from '../runtime/startTestRuntime';
 
 /** Stores a vehicle without an owner, and resolves with its id. */
 export async function storeVehicle({ services, runtime }: TestApp, fields: Partial<StoredVehicle> = {}) {

@@ -1,7 +1,7 @@
-import type { ChannelOverrides } from '../dev/simulator/ecuSimulator';
-import { connectSimulator } from './connectSimulator';
+import type { ChannelOverrides } from '../../dev/simulator/ecuSimulator';
+import { connectSimulator } from '../runtime/connectSimulator';
+import { createFrameControls } from '../runtime/startLiveRuntime';
 import { renderApp, type RenderOptions } from './renderApp';
-import { createFrameControls } from './startLiveRuntime';
 
 interface LiveAppOptions extends Omit<RenderOptions, 'prepare'> {
   channelOverrides?: ChannelOverrides;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { toChunks, type Columns } from '../../../packages/core/test/sampleColumns';
+import { toChunks, type Columns } from '../../../../packages/core/test/sampleColumns';
+import { storeDrive, type DriveOptions } from '../data/storeDrive';
 import { renderApp, type RenderOptions } from './renderApp';
-import { storeDrive, type DriveOptions } from './storeDrive';
 
 /** Stores a drive with `columns` and opens its route. `prepare(app)` runs in between. */
 export async function renderDriveDetail(

@@ -4,7 +4,7 @@ import { encodeFrames, type WireValues } from '@engine-telemetry/core/dev/frameE
 import { FRAME_LENGTH } from '@engine-telemetry/core/telemetry/serialDecoder';
 import { WIRE_CHANNELS } from '@engine-telemetry/core/telemetry/wireChannels';
 
-import { splitIntoNotifications } from '../dev/simulator/notificationStream';
+import { splitIntoNotifications } from '../../dev/simulator/notificationStream';
 
 const FRAMES_PER_SECOND = 384;
 const BYTES_PER_SECOND = FRAMES_PER_SECOND * FRAME_LENGTH;

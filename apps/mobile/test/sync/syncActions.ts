@@ -1,6 +1,6 @@
-import type { TestApp } from './startTestRuntime';
-import { storeDrive, type DriveOptions } from './storeDrive';
-import { storeVehicle } from './storeVehicle';
+import { storeDrive, type DriveOptions } from '../data/storeDrive';
+import { storeVehicle } from '../data/storeVehicle';
+import type { TestApp } from '../runtime/startTestRuntime';
 import { OWNER_CREDENTIALS, THREE_CHUNKS } from './syncData';
 
 /** The steps of a sync test on one running phone. */

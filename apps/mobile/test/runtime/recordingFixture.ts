@@ -2,8 +2,8 @@ import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { getChunkCount } from '@engine-telemetry/core/drives/sampleTiming';
 
 import type { Readings } from '@engine-telemetry/core/telemetry/readings';
-import { createNodeServices } from '../dev/nodeServices';
-import type { LocationFix } from '../src/services/locationProvider';
+import { createNodeServices } from '../../dev/nodeServices';
+import type { LocationFix } from '../../src/services/locationProvider';
 import { startTestRuntime, type RuntimeOptions } from './startTestRuntime';
 
 type ColumnKey = keyof SampleChunk['columns'];

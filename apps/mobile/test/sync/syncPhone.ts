@@ -1,8 +1,8 @@
-import { createFakeServer } from '../dev/fakes/fakeAccountServices';
-import { interceptRequests } from '../dev/fakes/interceptRequests';
-import { createNodeServices, type NodeServices } from '../dev/nodeServices';
-import type { Services } from '../src/services/services';
-import { startTestRuntime } from './startTestRuntime';
+import { createFakeServer } from '../../dev/fakes/fakeAccountServices';
+import { interceptRequests } from '../../dev/fakes/interceptRequests';
+import { createNodeServices, type NodeServices } from '../../dev/nodeServices';
+import type { Services } from '../../src/services/services';
+import { startTestRuntime } from '../runtime/startTestRuntime';
 import { createSyncActions } from './syncActions';
 import { OTHER_CREDENTIALS, OWNER_CREDENTIALS } from './syncData';
 import { observeSyncRequests } from './syncRequests';

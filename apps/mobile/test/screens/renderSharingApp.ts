@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { SharingApi } from '../src/services/sharingApi';
+import type { SharingApi } from '../../src/services/sharingApi';
+import { createSyncActions } from '../sync/syncActions';
+import { OWNER_CREDENTIALS } from '../sync/syncData';
 import { renderApp } from './renderApp';
-import { createSyncActions } from './syncActions';
-import { OWNER_CREDENTIALS } from './syncData';
 
 /** Renders the real routes with the owner signed in. `responses` replaces those methods of the sharing service. */
 export async function renderSharingApp(responses: Partial<SharingApi>, preferences = {}) {
