@@ -139,8 +139,9 @@ test('compare pulls', async ({ page, phone, captureScreen, hasLongContent }) => 
   await page.getByRole('img', { name: /Boost chart/ }).scrollIntoViewIfNeeded();
   await captureScreen('compare-pulls-four');
 
-  for (const number of [1, 2, 3, 4])
+  for (const number of [1, 2, 3, 4]) {
     await page.getByRole('button', { name: `Remove pull ${number}` }).click();
+  }
   await expect(page.getByText('No pulls chosen')).toBeVisible();
   await captureScreen('compare-pulls-none-chosen');
 });

@@ -22,7 +22,8 @@ export function useOnlineDeleteText(
   if (!hasOnlineCopy) return null;
 
   const { effect, remainingAccess } = DELETE_TEXTS[kind];
-  if (userId !== ownerId)
+  if (userId !== ownerId) {
     return `${effect} That happens once its owner signs in on this phone. ${remainingAccess}`;
+  }
   return isOnline ? effect : `${effect} That happens once this phone is back online. ${remainingAccess}`;
 }

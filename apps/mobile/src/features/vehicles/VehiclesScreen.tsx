@@ -23,8 +23,9 @@ import { VehicleCard } from './VehicleCard';
 function VehicleList({ onAdd }: { onAdd: () => void }): ReactNode {
   const query = useVehicles();
   if (query.isPending) return <LoadingView label="Loading vehicles…" />;
-  if (query.isError)
+  if (query.isError) {
     return <LoadErrorView title="Couldn't load your vehicles" onRetry={() => void query.refetch()} />;
+  }
   if (query.data.length > 0) {
     return (
       <Columns>

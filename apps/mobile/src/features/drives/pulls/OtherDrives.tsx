@@ -47,8 +47,9 @@ export function OtherDrives({ source, drive, slots, onToggle }: DrivePickerProps
   const [openDrive, setOpenDrive] = useState<Drive | null>(null);
 
   if (isPending) return <LoadingView label="Looking for other drives…" />;
-  if (isError)
+  if (isError) {
     return <LoadErrorNotice title="Couldn't load the other drives" onRetry={() => void refetch()} />;
+  }
   if (drives.length === 0) {
     return (
       <Card>
