@@ -13,7 +13,6 @@ import { ApiForm } from '../forms/ApiForm';
 import { FormTextField } from '../forms/FormFields';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
-import { TextField } from '../ui/TextField';
 import styles from './AuthLayout.module.css';
 import type { CodeFlow } from './codeFlows';
 import { startSession } from './startSession';

@@ -7,7 +7,6 @@ import { ApiForm } from '../forms/ApiForm';
 import { FormTextField } from '../forms/FormFields';
 import { Notice } from '../ui/Notice';
 import text from '../ui/text.module.css';
-import { TextField } from '../ui/TextField';
 import { AuthLayout } from './AuthLayout';
 import { startSession } from './startSession';
 import { useSession } from './useSession';

@@ -33,9 +33,9 @@
 
 @media (width >= 1240px) {
   .header {
-    grid-template-columns: minmax(0, 1fr) clamp(520px, 39vw, 760px) 380px;
+    grid-template-columns: minmax(0, 1fr) clamp(520px, 39vw, 760px) auto;
 
-    :is(h1, h1 + p) {
+    h1 {
       overflow: hidden;
       text-overflow: ellipsis;
       white-space: nowrap;

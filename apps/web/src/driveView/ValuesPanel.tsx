@@ -1,17 +1,15 @@
 import { getRecordedChannels, toggleLaneKey } from '@engine-telemetry/core/chart/chartChannels';
 import { CHANNELS, type ChannelKey } from '@engine-telemetry/core/telemetry/channels';
-import { formatChannelValue, getDisplayUnit } from '@engine-telemetry/core/telemetry/units';
+import { formatChannelValue } from '@engine-telemetry/core/telemetry/units';
 import { clsx } from 'clsx';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { useUnits } from '../preferences/usePreferences';
 import { getChannelColor } from '../theme/applyTheme';
+import { getUnitLabel } from './getUnitLabel';
 import { useCursorValues, useOpenDrive, useViewState } from './openDrive';
 import styles from './ValuesPanel.module.css';
-
-/** The label of these channels already says their unit. */
-const UNITLESS_KEYS: readonly ChannelKey[] = ['rpm', 'afr'];
 
 /** The values at the cursor. Each is also the switch of its channel's lane. */
 export function ValuesPanel(): ReactNode {
@@ -37,7 +35,7 @@ export function ValuesPanel(): ReactNode {
         </span>{' '}
         <strong>
           {formatChannelValue(channelKey, values?.[channelKey] ?? null, units)}
-          {!UNITLESS_KEYS.includes(channelKey) && <small> {getDisplayUnit(channelKey, units).label}</small>}
+          <small> {getUnitLabel(channelKey, units)}</small>
         </strong>
       </button>
     );

@@ -15,7 +15,7 @@ import { clampValue } from '@engine-telemetry/core/format/numbers';
 import type { ChannelKey } from '@engine-telemetry/core/telemetry/channels';
 
 /** Both samples are selected. `anchorIndex` is where the selection began, and may be the later one. */
-export interface Selection {
+interface Selection {
   anchorIndex: number;
   focusIndex: number;
 }

@@ -21,7 +21,7 @@ const PRESSURE_UNIT_OPTIONS = [
 const APPEARANCE_OPTIONS = [
   { value: 'dark', label: 'Dark' },
   { value: 'light', label: 'Light' },
-  { value: 'system', label: 'System' },
+  { value: 'system', label: 'Automatic' },
 ] as const;
 
 export function PreferencesMenu(): ReactNode {

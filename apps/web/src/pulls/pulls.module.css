@@ -57,7 +57,7 @@
   --first-column-width: auto;
 
   thead th + th {
-    width: clamp(52px, 8vw, 110px);
+    width: clamp(57px, 8vw, 110px);
     letter-spacing: 0;
   }
 
