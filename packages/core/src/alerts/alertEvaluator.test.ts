@@ -144,6 +144,19 @@ it.each([
   expect(transitions).toEqual([]);
 });
 
+it.each([
+  ['oilPress', { oilPress: 1, rpm: 3_000 }],
+  ['battery', { battery: 11, rpm: 800 }],
+  ['lambda', { lambda: 1, boost: 0.5, tps: 100 }],
+  ['lambda', { lambda: 1, boost: 1, tps: 50 }],
+] as const)('does not fire the %s rule on the boundary of a precondition: %j', (channelKey, values) => {
+  const { sendValues, transitions } = createRuleFixture(channelKey);
+
+  sendValues(values, 10_000);
+
+  expect(transitions).toEqual([]);
+});
+
 it.each(['lambda', 'boost'] as const)('leaves the %s rule off by default', (channelKey) => {
   const { sendValues, transitions } = createRuleFixture(channelKey, {});
 

@@ -1,3 +1,4 @@
+import { changeRuleSettings, DEFAULT_ALERT_SETTINGS } from '@engine-telemetry/core/alerts/alertSettings';
 import { IMPERIAL_UNITS } from '@engine-telemetry/core/telemetry/units';
 
 import { createNodeServices } from '../../../dev/nodeServices';
@@ -67,6 +68,39 @@ describe('a firing', () => {
     );
 
     expect(Math.floor(event.elapsedMs / 1_000)).toBe(12);
+  });
+});
+
+describe('a changed setting', () => {
+  it('applies a lower threshold without a restart', async () => {
+    const app = await startLiveRuntime();
+    const alertSettings = changeRuleSettings(DEFAULT_ALERT_SETTINGS, 'oilTemp', { threshold: 110 });
+    await app.runtime.preferences.updatePreferences({ alertSettings });
+
+    await app.sendValues({ oilTemp: 110 }, 3_000);
+
+    expect(await readAlertEvents(app)).toEqual([{ channel: 'oilTemp', value: 110, threshold: 110 }]);
+  });
+
+  it('applies a wider hysteresis to an active alert', async () => {
+    const app = await startWithOilAlert();
+    const alertSettings = { ...DEFAULT_ALERT_SETTINGS, hysteresisC: 10 };
+    await app.runtime.preferences.updatePreferences({ alertSettings });
+
+    await app.sendValues({ oilTemp: 110 }, 3_000);
+
+    expect(app.runtime.alertMonitor.store.getState().activeAlerts).toHaveLength(1);
+  });
+
+  it('clears the active alerts of an interface that is forgotten', async () => {
+    const { runtime, services } = await startWithOilAlert();
+
+    await runtime.interfaceRepository.forgetInterface(
+      runtime.connection.store.getState().rememberedInterface.id,
+    );
+    await services.clock.advanceTime(0);
+
+    expect(runtime.alertMonitor.store.getState().activeAlerts).toEqual([]);
   });
 });
 
