@@ -1,10 +1,13 @@
 import { mergeTests } from '@playwright/test';
 
-import { createPhone, phoneTest } from './phoneTest';
+import { createPhone, phoneTest, type Phone } from './phoneTest';
 import { serverTest } from './serverTest';
-import { createDashboard, LAPTOP_VIEWPORT } from './webTest';
+import { createDashboard, LAPTOP_VIEWPORT, type Dashboard } from './webTest';
 
-export const multiDeviceTest = mergeTests(phoneTest, serverTest).extend({
+export const multiDeviceTest = mergeTests(phoneTest, serverTest).extend<{
+  laptop: Dashboard;
+  secondPhone: Phone;
+}>({
   /** The web dashboard in a browser that shares no cookie with the phone. */
   laptop: async ({ browser, server }, provideFixture) => {
     const page = await browser.newPage({ viewport: LAPTOP_VIEWPORT });

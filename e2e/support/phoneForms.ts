@@ -1,4 +1,4 @@
-import type { Phone } from './phoneTest';
+import type { LaunchOptions, Phone } from './phoneTest';
 
 export async function submitCredentials(phone: Phone, email: string, password: string, buttonName: string) {
   await phone.fillField('E-mail', email);
@@ -7,7 +7,7 @@ export async function submitCredentials(phone: Phone, email: string, password: s
 }
 
 /** Launches a fresh install and continues to the Connect screen. */
-export async function acknowledgeSafetyNotice(phone: Phone, launchOptions) {
+export async function acknowledgeSafetyNotice(phone: Phone, launchOptions?: LaunchOptions) {
   await phone.launchApp({
     ...launchOptions,
     preferences: { safetyAcknowledged: false, hasCompletedSetup: false },

@@ -5,7 +5,7 @@ import type { DevHandle } from '../../apps/mobile/dev/useDevHandle';
 import type { PreferenceValues } from '../../apps/mobile/src/features/preferences/preferenceSchema';
 import { baseTest } from './baseTest';
 
-interface LaunchOptions {
+export interface LaunchOptions {
   preferences?: Partial<PreferenceValues>;
   /** Without it, accounts and sync use the in-memory fakes. */
   serverUrl?: string;

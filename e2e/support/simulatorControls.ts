@@ -6,7 +6,7 @@ export async function openSimulatorTab(page: Page, tabName: string) {
   await page.getByRole('radio', { name: tabName, exact: true }).click();
 }
 
-export async function pressCarControl(page, role: 'radio' | 'switch', name: string) {
+export async function pressCarControl(page: Page, role: 'radio' | 'switch', name: string) {
   await openSimulatorTab(page, 'Car');
   await page.getByRole(role, { name }).click();
   await page.keyboard.press('Escape');

@@ -10,6 +10,8 @@ import { renderApp } from './renderApp';
 const WARM_UP_SECOND_COUNT = 4;
 const ALERT_OIL_TEMP = 130;
 
+type ReactTestInstance = typeof screen.root;
+
 interface CountOptions {
   seed: number;
   secondCount: number;
@@ -17,8 +19,8 @@ interface CountOptions {
 }
 
 /** Each render of a tile gives its child a new props object, whose label holds everything that the tile shows. */
-function getChildProps(tile: { children: { props: Record<string, unknown> }[] }) {
-  return tile.children[0]!.props;
+function getChildProps(tile: ReactTestInstance) {
+  return (tile.children[0] as ReactTestInstance).props;
 }
 
 /** Plays a lap at 384 frames/s to the real dashboard, each notification in its own `act`, so that none is batched. */
@@ -42,7 +44,7 @@ export async function countDashboardRenders({ seed, secondCount, hasAlertAndReco
     await action();
     for (const [index, props] of tiles.map(getChildProps).entries()) {
       if (props !== previousProps[index]) counts.tileRenderCount += 1;
-      if (props['aria-label'] !== previousProps[index]['aria-label']) counts.tileChangeCount += 1;
+      if (props['aria-label'] !== previousProps[index]?.['aria-label']) counts.tileChangeCount += 1;
     }
   }
 
