@@ -24,7 +24,7 @@ const TRACTION_LIMIT = 6.5;
 const MAX_DECELERATION = 10;
 const BLIP_SECONDS = 0.7;
 
-export interface DrivetrainState {
+interface DrivetrainState {
   distanceMetres: number;
   speed: number;
   gear: number;

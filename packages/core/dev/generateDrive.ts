@@ -35,7 +35,7 @@ export interface GenerateDriveOptions {
   gaps?: Interval[];
 }
 
-export interface GeneratedDrive {
+interface GeneratedDrive {
   startedAt: number;
   sampleCount: number;
   chunks: SampleChunk[];

@@ -9,7 +9,7 @@ export const ROUTE_SPEED_COLORS: Record<ColorScheme, readonly [string, ...string
   light: ['#14A3B8', '#0F90BA', '#0C7CBC', '#1168BC', '#1B54B5', '#2441A6', '#282F8F', '#261F70'],
 };
 
-export interface ColoredLine {
+interface ColoredLine {
   color: string;
   /** At least two. */
   points: RoutePoint[];

@@ -6,7 +6,7 @@ import { getDistanceMetres, interpolateCoordinate, toLocalPoint } from './routeG
 const PENALTY_METRES_PER_SAMPLE = 0.02;
 const MAX_PENALTY_METRES = 20;
 
-export interface RouteSample {
+interface RouteSample {
   sampleIndex: number;
   coordinate: Coordinate;
 }

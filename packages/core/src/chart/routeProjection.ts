@@ -4,7 +4,7 @@ import { fromLocalPoint, type Point, toLocalPoint } from './routeGeometry';
 /** About 110 m of latitude, so that the GPS noise of a parked car is not magnified to fill the map. */
 const MIN_SPAN_DEGREES = 0.001;
 
-export interface RouteBounds {
+interface RouteBounds {
   south: number;
   west: number;
   north: number;

@@ -4,9 +4,9 @@ import { createTextSchema, epochMsSchema, idSchema } from '../api/fields';
 import { driveSummarySchema } from './driveSummary';
 import { sampleCountSchema } from './sampleTiming';
 
-export const MAX_DRIVE_NAME_LENGTH = 80;
+const MAX_DRIVE_NAME_LENGTH = 80;
 
-export const driveNameSchema = v.pipe(createTextSchema(MAX_DRIVE_NAME_LENGTH), v.nonEmpty('Enter a name.'));
+const driveNameSchema = v.pipe(createTextSchema(MAX_DRIVE_NAME_LENGTH), v.nonEmpty('Enter a name.'));
 
 /** A drive that has ended. Only `name` and `vehicleId` change afterwards. */
 export const driveSchema = v.object({

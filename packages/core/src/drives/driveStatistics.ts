@@ -4,7 +4,7 @@ import { formatChannelValue, formatDistance, getDisplayUnit, type UnitPreference
 import type { Drive } from './drive';
 import { getDurationMs } from './sampleTiming';
 
-export interface DriveStatistic {
+interface DriveStatistic {
   label: string;
   value: string;
   /** Empty when there is no value, and when the label names the unit. */

@@ -2,7 +2,7 @@ import type { ChannelKey } from '../telemetry/channels';
 import type { DriveSamples } from './driveSamples';
 import type { SampleRange } from './sampleRanges';
 
-export interface RangeStatistics {
+interface RangeStatistics {
   min: number;
   mean: number;
   max: number;

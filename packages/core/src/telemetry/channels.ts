@@ -1,6 +1,6 @@
 import { roundToDecimals } from '../format/numbers';
 
-export const MAIN_CHANNEL_KEYS = [
+const MAIN_CHANNEL_KEYS = [
   'oilTemp',
   'oilPress',
   'coolantTemp',
@@ -43,7 +43,7 @@ export interface ValueRange {
   max: number;
 }
 
-export interface Channel {
+interface Channel {
   label: string;
   shortLabel: string;
   /** The unit in which values are stored and exported. */

@@ -14,7 +14,7 @@ export interface ValueReader {
   getValues: (timeMs: number) => TelemetryValues;
 }
 
-export interface LatestValues extends ValueReader {
+interface LatestValues extends ValueReader {
   applyReadings: (readings: Readings, timeMs: number) => void;
   clearReadings: () => void;
 }

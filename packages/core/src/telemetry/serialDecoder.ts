@@ -12,7 +12,7 @@ const STATUS_FRAME_HEADER = 0x0855;
 
 const WIRE_CHANNELS_BY_ID = new Map(WIRE_CHANNELS.map((wireChannel) => [wireChannel.id, wireChannel]));
 
-export interface SerialDecoder extends FrameDecoder {
+interface SerialDecoder extends FrameDecoder {
   getBufferedByteCount: () => number;
 }
 

@@ -22,7 +22,7 @@ const KPA_PER_BAR = 100;
 const KM_PER_MILE = 1.609344;
 
 /** `displayValue = storedValue * factor + offset` */
-export interface DisplayUnit {
+interface DisplayUnit {
   label: string;
   factor: number;
   offset: number;
