@@ -1,9 +1,9 @@
 import { expect, mergeTests } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../apps/server/test/testData';
-import { storePhoneDrive } from '../support/phoneDrives';
-import { submitCredentials } from '../support/phoneForms';
-import { createPhone, phoneTest } from '../support/phoneTest';
+import { storePhoneDrive } from '../support/phone/phoneDrives';
+import { submitCredentials } from '../support/phone/phoneForms';
+import { createPhone, phoneTest } from '../support/phone/phoneTest';
 import { serverTest } from '../support/serverTest';
 
 const test = mergeTests(phoneTest, serverTest);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { phoneTest as test } from '../support/phoneTest';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 test('a second tap on "Send a test alert" does not land on the alarm tone switch', async ({
   page,

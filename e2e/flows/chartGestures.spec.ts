@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { openPhoneDrive, storePhoneDrive } from '../support/phoneDrives';
-import { phoneTest as test } from '../support/phoneTest';
+import { openPhoneDrive, storePhoneDrive } from '../support/phone/phoneDrives';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 const MOVE_STEP_COUNT = 25;
 

@@ -5,8 +5,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../apps/server/test/testData';
 import { multiDeviceTest as test } from '../support/multiDeviceTest';
-import { acknowledgeSafetyNotice, completeFirstLaunch, submitCredentials } from '../support/phoneForms';
-import { pressCarControl } from '../support/simulatorControls';
+import { acknowledgeSafetyNotice, completeFirstLaunch, submitCredentials } from '../support/phone/phoneForms';
+import { pressCarControl } from '../support/phone/simulatorControls';
 
 const OWNER_EMAIL = 'driver@example.com';
 const MECHANIC_EMAIL = 'tuner@example.com';

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { completeFirstLaunch } from '../support/phoneForms';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
-import { loadLog, openSimulatorTab } from '../support/simulatorControls';
+import { completeFirstLaunch } from '../support/phone/phoneForms';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
+import { loadLog, openSimulatorTab } from '../support/phone/simulatorControls';
 
 async function recordForThreeSeconds(page) {
   await page.getByRole('button', { name: 'Record', exact: true }).click();

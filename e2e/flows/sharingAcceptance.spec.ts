@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { launchSignedInPhone } from '../support/launchSignedInPhone';
 import { multiDeviceTest as test } from '../support/multiDeviceTest';
-import { storePhoneDrive } from '../support/phoneDrives';
-import { setOnline } from '../support/phoneState';
-import { rememberInterface } from '../support/rememberInterface';
+import { launchSignedInPhone } from '../support/phone/launchSignedInPhone';
+import { storePhoneDrive } from '../support/phone/phoneDrives';
+import { setOnline } from '../support/phone/phoneState';
+import { rememberInterface } from '../support/phone/rememberInterface';
 import { uploadKnownDrive } from '../support/webDrives';
 
 test('acceptance check 8: offline sync', async ({ page, phone, laptop, server, owner }) => {

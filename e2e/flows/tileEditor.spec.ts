@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { phoneTest as test } from '../support/phoneTest';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 test('dragging a tile to the top makes it the first dial', async ({ page, phone }) => {
   await phone.launchApp({ preferences: { tileOrder: ['rpm', 'boost', 'speed'] } });

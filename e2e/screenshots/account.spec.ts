@@ -1,11 +1,11 @@
 import { expect, mergeTests } from '@playwright/test';
 
 import { buildChunks, buildTestDrive, TEST_PASSWORD } from '../../apps/server/test/testData';
-import { launchSignedInPhone } from '../support/launchSignedInPhone';
-import { storePhoneDrive } from '../support/phoneDrives';
-import { submitCredentials } from '../support/phoneForms';
-import { setOnline } from '../support/phoneState';
-import { phoneTest } from '../support/phoneTest';
+import { launchSignedInPhone } from '../support/phone/launchSignedInPhone';
+import { storePhoneDrive } from '../support/phone/phoneDrives';
+import { submitCredentials } from '../support/phone/phoneForms';
+import { setOnline } from '../support/phone/phoneState';
+import { phoneTest } from '../support/phone/phoneTest';
 import { serverTest } from '../support/serverTest';
 
 const REFUSAL_TEXT = 'The vehicle of this drive is not in your account. Assign another vehicle.';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { JSON_LOGGER, SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
-import { phoneTest as test } from '../support/phoneTest';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 test.beforeEach(async ({ page, phone }) => {
   await page.clock.install();

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
 import { LONG_VEHICLE_NAME } from '../support/longContent';
-import { overrideChannels, setSimulatorState, storePhoneVehicle } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
+import { overrideChannels, setSimulatorState, storePhoneVehicle } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
 
 const PEAK_VALUES = {
   rpm: 7_210,

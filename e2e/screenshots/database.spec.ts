@@ -1,4 +1,4 @@
-import { phoneTest as test } from '../support/phoneTest';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 const READING_SCREENS = [
   { name: 'history', url: '/history', loadingText: 'Loading drives…' },

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from '../support/longContent';
-import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phoneDrives';
-import { storePhoneVehicle } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
+import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phone/phoneDrives';
+import { storePhoneVehicle } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 /** Stores the eventful drive with a vehicle, and resolves with both ids. */
 async function storeVehicleDrive(phone, hasLongContent) {

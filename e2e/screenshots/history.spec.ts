@@ -1,7 +1,7 @@
 import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from '../support/longContent';
-import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phoneDrives';
-import { setOnline, storePhoneVehicle } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
+import { EVENTFUL_DRIVE, openPhoneDrive, storePhoneDrive } from '../support/phone/phoneDrives';
+import { setOnline, storePhoneVehicle } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 const HOUR_MS = 3_600_000;
 const SILVIA_ID = '5b0c1f0e-6f0a-4a51-8f65-0d6c2f3f7a01';

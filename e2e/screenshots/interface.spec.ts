@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { overrideChannels, setSimulatorState } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
+import { overrideChannels, setSimulatorState } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
 
 const LONG_INTERFACE_NAME = 'EMULOGGER under the passenger footwell 2';
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { phoneTest as test } from '../support/phoneTest';
+import { phoneTest as test } from '../support/phone/phoneTest';
 
 test('crashed screen', async ({ page, phone, captureScreen }) => {
   await phone.launchApp();

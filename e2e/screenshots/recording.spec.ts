@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { setSimulatorState } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
+import { setSimulatorState } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
 
 test('recording states', async ({ page, phone, captureState }) => {
   await phone.launchApp({ preferences: { gpsEnabled: true } });

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { overrideChannels } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
+import { overrideChannels } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
 
 const SCREENS = [
   ['/settings', 'Record automatically', 'settings'],

@@ -3,11 +3,11 @@ import { generateDrive } from '@engine-telemetry/core/dev/generateDrive';
 import { expect, mergeTests } from '@playwright/test';
 
 import { buildDriveUpload } from '../../apps/server/dev/buildDriveUpload';
-import { launchSignedInPhone } from '../support/launchSignedInPhone';
 import { LONG_VEHICLE_NAME } from '../support/longContent';
-import { storePhoneDrive } from '../support/phoneDrives';
-import { setOnline, storePhoneVehicle } from '../support/phoneState';
-import { phoneTest } from '../support/phoneTest';
+import { launchSignedInPhone } from '../support/phone/launchSignedInPhone';
+import { storePhoneDrive } from '../support/phone/phoneDrives';
+import { setOnline, storePhoneVehicle } from '../support/phone/phoneState';
+import { phoneTest } from '../support/phone/phoneTest';
 import { serverTest } from '../support/serverTest';
 
 const HOUR_MS = 3_600_000;

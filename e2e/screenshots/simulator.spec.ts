@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
-import { loadLog, openSimulatorTab } from '../support/simulatorControls';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
+import { loadLog, openSimulatorTab } from '../support/phone/simulatorControls';
 
 test('simulator controls', async ({ page, phone, captureScreen }) => {
   await phone.launchApp({ hasControlsButton: true });

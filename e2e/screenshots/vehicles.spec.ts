@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { LONG_VEHICLE_NAME } from '../support/longContent';
-import { storePhoneDrive } from '../support/phoneDrives';
-import { overrideChannels, storePhoneVehicle } from '../support/phoneState';
-import { phoneTest as test } from '../support/phoneTest';
-import { rememberInterface } from '../support/rememberInterface';
+import { storePhoneDrive } from '../support/phone/phoneDrives';
+import { overrideChannels, storePhoneVehicle } from '../support/phone/phoneState';
+import { phoneTest as test } from '../support/phone/phoneTest';
+import { rememberInterface } from '../support/phone/rememberInterface';
 
 async function addDrivesAndSecondVehicle(phone) {
   const [vehicle] = await phone.runInApp(({ runtime }) => runtime.vehicleRepository.listVehicles());

@@ -1,6 +1,6 @@
 import { mergeTests } from '@playwright/test';
 
-import { createPhone, phoneTest, type Phone } from './phoneTest';
+import { createPhone, phoneTest, type Phone } from './phone/phoneTest';
 import { serverTest } from './serverTest';
 import { createDashboard, LAPTOP_VIEWPORT, type Dashboard } from './webTest';
 

@@ -1,6 +1,6 @@
 /** Arranges the state of a launched `phone` without its screens. */
-import type { ChannelOverrides, SimulatorState } from '../../apps/mobile/dev/simulator/ecuSimulator';
-import type { StoredVehicle } from '../../apps/mobile/src/database/vehicleRepository';
+import type { ChannelOverrides, SimulatorState } from '../../../apps/mobile/dev/simulator/ecuSimulator';
+import type { StoredVehicle } from '../../../apps/mobile/src/database/vehicleRepository';
 import type { Phone } from './phoneTest';
 
 export function setOnline(phone: Phone, isOnline: boolean) {

@@ -1,4 +1,4 @@
-import { SERIAL_LOGGER } from '../../apps/mobile/dev/fakes/fakePeripherals';
+import { SERIAL_LOGGER } from '../../../apps/mobile/dev/fakes/fakePeripherals';
 import type { Phone } from './phoneTest';
 
 /** Pairs the launched `phone` with the simulated logger, without the Connect screen. */

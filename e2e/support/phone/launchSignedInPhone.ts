@@ -1,6 +1,6 @@
-import type { TestServer } from '../../apps/server/test/startTestServer';
-import type { TestAccount } from '../../apps/server/test/testAccount';
-import { TEST_PASSWORD } from '../../apps/server/test/testData';
+import type { TestServer } from '../../../apps/server/test/startTestServer';
+import type { TestAccount } from '../../../apps/server/test/testAccount';
+import { TEST_PASSWORD } from '../../../apps/server/test/testData';
 import type { Phone } from './phoneTest';
 
 /** Starts the app against `server`, signs in without the form and waits for the first sync. */

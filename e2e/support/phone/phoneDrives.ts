@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import type { StoredDriveOptions } from '../../apps/mobile/dev/simulator/storeGeneratedDrive';
+import type { StoredDriveOptions } from '../../../apps/mobile/dev/simulator/storeGeneratedDrive';
 import type { Phone } from './phoneTest';
 
 /** 24 minutes on a circuit with an oil alert, an oil pressure dip and a gap. */

@@ -1,9 +1,9 @@
 import { IMPERIAL_UNITS, METRIC_UNITS } from '@engine-telemetry/core/telemetry/units';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { DevHandle } from '../../apps/mobile/dev/useDevHandle';
-import type { PreferenceValues } from '../../apps/mobile/src/features/preferences/preferenceSchema';
-import { baseTest } from './baseTest';
+import type { DevHandle } from '../../../apps/mobile/dev/useDevHandle';
+import type { PreferenceValues } from '../../../apps/mobile/src/features/preferences/preferenceSchema';
+import { baseTest } from '../baseTest';
 
 export interface LaunchOptions {
   preferences?: Partial<PreferenceValues>;
