@@ -13,7 +13,7 @@ import { containsTime, getSpanMs, type TimeRange } from './viewport';
 
 const PIXELS_PER_BUCKET = 2;
 /** A denser line merges into a block. */
-const MAX_READABLE_DENSITY = 0.2;
+const MAX_READABLE_DENSITY = 0.17;
 
 export interface LaneChartInput {
   sampleCount: number;

@@ -35,13 +35,8 @@ export function SafetyNoticeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexGrow: 1, gap: 22, paddingHorizontal: 10, paddingTop: 48, paddingBottom: 16 },
-  landscapeNotice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: 16,
-  },
+  notice: { flexGrow: 1, justifyContent: 'center', gap: 22, paddingHorizontal: 10, paddingVertical: 16 },
+  landscapeNotice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   landscapePoints: { width: '60%' },
   heading: { flexShrink: 1, gap: 22 },
   largeTitle: { fontSize: 38 },

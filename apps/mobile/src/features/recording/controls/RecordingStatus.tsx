@@ -90,6 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 9 },
   text: { flex: 1 },
   dot: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.danger },
-  elapsedTime: { fontSize: 26, flexShrink: 0 },
+  // Barlow's digits sit below the centre of their line.
+  elapsedTime: { marginBottom: 3, fontSize: 26, flexShrink: 0 },
   sampleCount: { flexShrink: 1, fontSize: 14, fontVariant: ['tabular-nums'] },
 }));
