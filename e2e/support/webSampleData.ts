@@ -2,6 +2,7 @@ import { generateDrive } from '@engine-telemetry/core/dev/generateDrive';
 
 import { buildDriveUpload, type DriveUploadOptions } from '../../apps/server/dev/buildDriveUpload';
 import type { TestAccount } from '../../apps/server/test/testAccount';
+import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from './longContent';
 
 const HOUR_MS = 3_600_000;
 
@@ -23,7 +24,7 @@ export async function uploadSampleData(owner: TestAccount, hasLongContent: boole
   }
 
   const vehicle = await owner.uploadVehicle({
-    name: hasLongContent ? 'Silvia S15 Spec-R widebody time attacker' : 'Silvia S15',
+    name: hasLongContent ? LONG_VEHICLE_NAME : 'Silvia S15',
   });
   const otherVehicle = await owner.uploadVehicle({
     name: 'MX-5 Turbo',
@@ -42,7 +43,7 @@ export async function uploadSampleData(owner: TestAccount, hasLongContent: boole
       gaps: [{ startMs: 737_000, durationMs: 3_000 }],
     },
     {
-      name: hasLongContent ? 'Afternoon session with the new wastegate' : 'Track session 3',
+      name: hasLongContent ? LONG_DRIVE_NAME : 'Track session 3',
       vehicleId: vehicle.id,
     },
   );
