@@ -59,7 +59,11 @@ export const MIGRATIONS: readonly string[] = [
     deleted INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX drives_by_start ON drives (started_at, id) WHERE deleted = 0;
-  CREATE INDEX drives_by_vehicle ON drives (vehicle_id, started_at, id) WHERE deleted = 0;
+  CREATE INDEX drives_by_vehicle ON drives (vehicle_id, started_at, id, state) WHERE deleted = 0;
+  -- With these two, the notices of History read no row of a drive that is not deleted.
+  CREATE INDEX deleted_drives ON drives (owner_id) WHERE deleted = 1;
+  CREATE INDEX drives_by_size ON drives (stored_byte_count, synced_updated_at, state)
+    WHERE deleted = 0 AND has_local_samples = 1;
 
   CREATE TABLE drive_overviews (
     drive_id TEXT PRIMARY KEY,
