@@ -47,6 +47,19 @@ test('a link gets the chosen expiry and route setting', async ({ page, dashboard
   await expect(page.getByText('Never expires · with route')).toBeVisible();
 });
 
+test('a double click creates one link', async ({ page, dashboard, owner }) => {
+  const { id: driveId } = await uploadKnownDrive(owner);
+  await dashboard.signIn(owner);
+  await dashboard.openPath(`/drives/${driveId}`);
+  await page.getByRole('button', { name: 'Share link' }).click();
+
+  await page.getByRole('button', { name: 'Create link' }).dblclick();
+  await page.getByLabel('Your new link').waitFor();
+
+  const { shareLinks } = await owner.sendRequest(sharingEndpoints.listShareLinks, { params: { driveId } });
+  expect(shareLinks).toHaveLength(1);
+});
+
 test('a link revoked in the dashboard is no longer available', async ({ page, dashboard, owner }) => {
   dashboard.allowFailedRequests(404);
   const drive = await uploadKnownDrive(owner);
@@ -126,4 +139,17 @@ test('a link viewer compares pulls within the shared drive only', async ({ page,
 
   await expect(page.getByRole('slider', { name: 'RPM cursor' })).toBeVisible();
   await expect(page.getByLabel('Show pulls from')).toHaveCount(0);
+});
+
+test('a double click creates one link', async ({ page, dashboard, owner }) => {
+  const { id: driveId } = await uploadKnownDrive(owner);
+  await dashboard.signIn(owner);
+  await dashboard.openPath(`/drives/${driveId}`);
+  await page.getByRole('button', { name: 'Share link' }).click();
+
+  await page.getByRole('button', { name: 'Create link' }).dblclick();
+
+  await expect(page.getByLabel('Your new link')).toBeVisible();
+  const { shareLinks } = await owner.sendRequest(sharingEndpoints.listShareLinks, { params: { driveId } });
+  expect(shareLinks).toHaveLength(1);
 });
