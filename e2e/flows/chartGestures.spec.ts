@@ -35,7 +35,7 @@ async function swipeAcross(target, ...fractionPairs) {
   );
 }
 
-const getLane = (page) => page.getByRole('img', { name: /Boost chart/ });
+const getLane = (page) => page.getByRole('img', { name: /Boost( trend)? chart/ });
 const getCursor = (page) => page.getByRole('slider', { name: 'Cursor time' });
 const getStrip = (page) => page.getByRole('slider', { name: 'Visible part of the drive' });
 

@@ -81,7 +81,7 @@ test('a grantee opens a shared drive, read-only', async ({ page, dashboard, owne
   await page.getByRole('link', { name: /Morning drive/ }).click();
 
   await dashboard.waitForDrive();
-  await expect(page.getByText('View only')).toBeVisible();
+  await expect(page.getByText('Read-only')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Share link' })).toHaveCount(0);
 });
 

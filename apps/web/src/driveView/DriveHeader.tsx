@@ -25,7 +25,7 @@ export function DriveHeader({ actions }: { actions: ReactNode }): ReactNode {
   return (
     <>
       <div className={styles.header}>
-        <PageTitle title={drive.name} subtitle={role === 'owner' ? subtitle : `${subtitle} · View only`} />
+        <PageTitle title={drive.name} subtitle={role === 'owner' ? subtitle : `${subtitle} · Read-only`} />
         <DriveStatistics drive={drive} />
         <div className={styles.actions}>
           {EXPORT_BUTTONS.map(({ format, label, description }) => (
