@@ -141,7 +141,7 @@ test('an owner goes from a fresh install to a deleted account', async ({
     await expect(laptop.page.getByRole('link', { name: 'Interrupted' })).toBeVisible();
   });
 
-  await test.step('revoke the mechanic’s access', async () => {
+  await test.step("revoke the mechanic's access", async () => {
     await phone.pressButton(`Revoke ${MECHANIC_EMAIL}`);
     await phone.pressButton('Revoke access');
     await expect(page.getByText('Access revoked')).toBeVisible();

@@ -21,7 +21,7 @@ export function addGrantRoutes(router: Router, { database, mailer, clock, config
     if (body.email === user.email) {
       throw new ApiError({
         status: 422,
-        message: 'That is your own address. Enter someone else’s.',
+        message: "That is your own address. Enter someone else's.",
         field: 'email',
       });
     }

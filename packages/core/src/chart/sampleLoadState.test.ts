@@ -69,11 +69,11 @@ describe('describeDamagedChunks', () => {
     [['loaded', 'pending', 'loaded'], null],
     [
       ['loaded', 'loaded', 'damaged'],
-      'The data from 2:00 to 2:30 can’t be read and shows as a gap. The rest of the drive is intact.',
+      "The data from 2:00 to 2:30 can't be read and shows as a gap. The rest of the drive is intact.",
     ],
     [
       ['loaded', 'damaged', 'damaged'],
-      '2 parts, the first at 1:00, can’t be read and show as gaps. The rest of the drive is intact.',
+      "2 parts, the first at 1:00, can't be read and show as gaps. The rest of the drive is intact.",
     ],
   ])('describes the chunks %j', (chunkStatuses, expectedText) => {
     expect(describeDamagedChunks({ ...createSampleLoadState(1_500), chunkStatuses })).toBe(expectedText);

@@ -69,7 +69,7 @@ export function describeDamagedChunks({ samples, chunkStatuses }: SampleLoadStat
   const endMs = startMs + getDurationMs(getChunkSampleCount(firstIndex, samples.sampleCount));
   const problem =
     damagedIndexes.length === 1
-      ? `The data from ${formatDuration(startMs)} to ${formatDuration(endMs)} can’t be read and shows as a gap.`
-      : `${damagedIndexes.length} parts, the first at ${formatDuration(startMs)}, can’t be read and show as gaps.`;
+      ? `The data from ${formatDuration(startMs)} to ${formatDuration(endMs)} can't be read and shows as a gap.`
+      : `${damagedIndexes.length} parts, the first at ${formatDuration(startMs)}, can't be read and show as gaps.`;
   return `${problem} The rest of the drive is intact.`;
 }

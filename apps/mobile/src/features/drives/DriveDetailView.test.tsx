@@ -40,7 +40,7 @@ describe('values panel', () => {
     ]);
   });
 
-  it('shows values and lane ranges in the viewer’s units', async () => {
+  it("shows values and lane ranges in the viewer's units", async () => {
     await renderDriveDetail(COLUMNS, { preferences: { units: IMPERIAL_UNITS } });
 
     expect(screen.getByRole('switch', { name: 'Oil temp 212 °F' })).toBeOnTheScreen();
@@ -176,7 +176,7 @@ describe('unreadable samples', () => {
         services.sqlDatabase.runStatement("UPDATE drive_samples SET chunk = '{' WHERE chunk_index = 0", []),
     });
 
-    expect(screen.getByText(/from 0:00 to 1:00 can’t be read/)).toBeOnTheScreen();
+    expect(screen.getByText(/from 0:00 to 1:00 can't be read/)).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'RPM chart, 1600 to 2800 rpm' })).toBeOnTheScreen();
   });
 
