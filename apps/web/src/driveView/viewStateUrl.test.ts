@@ -5,6 +5,7 @@ import { formatViewState, parseViewState } from './viewStateUrl';
 
 const CHANNEL_OVERVIEW = { extremes: [1, 2], gapBucketIndexes: [] };
 
+/** Holds only the fields that `parseViewState` reads. */
 const DETAIL = {
   drive: { sampleCount: SAMPLE_COUNT },
   overview: {
@@ -12,7 +13,7 @@ const DETAIL = {
     highlights: [{ focusMs: 42_000 }],
   },
   alertEvents: [],
-} as DriveDetail;
+} as unknown as DriveDetail;
 
 it('opens on the whole drive with the cursor on its first highlight', () => {
   expect(parseViewState('', DETAIL)).toMatchObject({
