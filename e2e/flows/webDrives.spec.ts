@@ -1,3 +1,4 @@
+import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 import { expect } from '@playwright/test';
 
 import { buildChunks } from '../../apps/server/test/testData';
@@ -25,6 +26,16 @@ test('the list filters by vehicle', async ({ page, dashboard, owner }) => {
   await page.getByRole('link', { name: 'MX-5 Turbo', exact: true }).click();
 
   await expect(page.getByRole('listitem')).toHaveText([/^Assigned drive/]);
+});
+
+test('the list of a deleted vehicle says so instead of looking empty', async ({ page, dashboard, owner }) => {
+  dashboard.allowFailedRequests(404);
+  const { id: vehicleId } = await owner.uploadVehicle();
+  await owner.sendRequest(syncEndpoints.deleteVehicle, { params: { vehicleId } });
+
+  await dashboard.openPath(`/?vehicle=${vehicleId}`);
+
+  await expect(page.getByText('Vehicle not available')).toBeVisible();
 });
 
 test('older drives load on request', async ({ page, dashboard, owner }) => {

@@ -144,6 +144,7 @@ export function declareWebStateTests(inspectState: (state: VisitedState) => Prom
       ['shared-empty', '/shared', 'Nothing shared with you yet'],
       ['drive-unavailable', `/drives/${unknownId}`, 'Drive not available'],
       ['vehicle-unavailable', `/shared/${unknownId}`, 'Vehicle not available'],
+      ['drives-vehicle-unavailable', `/?vehicle=${unknownId}`, 'Vehicle not available'],
       ['page-not-found', '/unknown', 'Page not found'],
     ]) {
       await dashboard.openPath(path);

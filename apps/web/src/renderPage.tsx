@@ -3,10 +3,10 @@ import './theme/global.css';
 import { StrictMode, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { CrashPage } from './layout/CrashPage';
 import { ErrorBoundary } from './layout/ErrorBoundary';
 import { applyTheme } from './theme/applyTheme';
 import { getTheme, subscribeToTheme } from './theme/useTheme';
-import { CrashPage } from './layout/CrashPage';
 
 /** Starts an entry point: applies the viewer's theme and renders `page`. */
 export function renderPage(page: ReactNode): void {

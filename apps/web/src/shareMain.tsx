@@ -2,6 +2,7 @@ import { pageData } from './api/pageData';
 import { renderPage } from './renderPage';
 import { LinkedDrivePage } from './sharing/LinkedDrivePage';
 
-const [, , token = ''] = location.pathname.split('/');
+// The path is /s/:token.
+const token = location.pathname.split('/')[2] ?? '';
 
 renderPage(<LinkedDrivePage token={token} detail={pageData.linkedDrive} />);

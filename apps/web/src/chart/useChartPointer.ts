@@ -31,14 +31,12 @@ export function useChartPointer(): DOMAttributes<HTMLElement> {
       if (!event.isPrimary) return;
       const state = viewStore.getState();
       const sampleIndex = getSampleIndex(event);
+      const dragDistance = Math.abs(event.clientX - dragStartXRef.current);
       if (event.pointerType === 'touch') {
         viewStore.setState(moveCursor(state, sampleIndex, sampleCount));
       } else if (!event.currentTarget.hasPointerCapture(event.pointerId)) {
         viewStore.setState({ hoverIndex: sampleIndex });
-      } else if (
-        state.selection !== null ||
-        Math.abs(event.clientX - dragStartXRef.current) >= MIN_DRAG_DISTANCE
-      ) {
+      } else if (state.selection !== null || dragDistance >= MIN_DRAG_DISTANCE) {
         viewStore.setState(extendSelection(state, sampleIndex, sampleCount));
       }
     },

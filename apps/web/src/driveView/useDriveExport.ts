@@ -10,6 +10,7 @@ type ExportState =
   | { status: 'running'; format: ExportFormat; fraction: number }
   | { status: 'failed'; format: ExportFormat; message: string };
 
+/** Not a TanStack mutation, because the page of a share link has no query client. */
 export function useDriveExport(): { exportState: ExportState; startExport: (format: ExportFormat) => void } {
   const { detail, readChunks } = useOpenDrive();
   const [exportState, setExportState] = useState<ExportState>({ status: 'idle' });

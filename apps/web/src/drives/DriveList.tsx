@@ -1,16 +1,20 @@
 import type { ListedDrive } from '@engine-telemetry/core/api/driveEndpoints';
 import { groupDrivesByDay } from '@engine-telemetry/core/drives/groupDrivesByDay';
+import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { describeError } from '../api/describeError';
 import { useDriveList } from '../api/queries';
 import { QueryView } from '../api/QueryView';
 import { Button } from '../ui/Button';
+import { ButtonLink } from '../ui/ButtonLink';
 import { ErrorText } from '../ui/ErrorText';
 import { Skeleton } from '../ui/Skeleton';
+import { StatusMessage } from '../ui/StatusMessage';
 import surfaces from '../ui/surfaces.module.css';
 import text from '../ui/text.module.css';
 import { useNow } from '../ui/useNow';
+import { VEHICLE_UNAVAILABLE_TEXT } from '../vehicles/vehicleUnavailableText';
 import { DriveRow } from './DriveRow';
 
 interface DriveListProps {
@@ -19,9 +23,11 @@ interface DriveListProps {
   /** A drive opens at `${basePath}/${drive.id}`. */
   basePath: string;
   emptyMessage: ReactNode;
+  /** The page that is offered when the server does not find the vehicle. */
+  parent: { label: string; href: string };
 }
 
-export function DriveList({ vehicleId, basePath, emptyMessage }: DriveListProps): ReactNode {
+export function DriveList({ vehicleId, basePath, emptyMessage, parent }: DriveListProps): ReactNode {
   const query = useDriveList({ vehicleId });
   const nowEpochMs = useNow();
 
@@ -53,7 +59,11 @@ export function DriveList({ vehicleId, basePath, emptyMessage }: DriveListProps)
     <QueryView
       query={query}
       loading={<Skeleton label="Loading drives" rowCount={5} />}
-      notFound={emptyMessage}
+      notFound={
+        <StatusMessage icon={SearchX} {...VEHICLE_UNAVAILABLE_TEXT}>
+          <ButtonLink href={parent.href}>Go to {parent.label}</ButtonLink>
+        </StatusMessage>
+      }
     >
       {renderDrives}
     </QueryView>

@@ -37,6 +37,7 @@ export function DrivesPage(): ReactNode {
       <DriveList
         vehicleId={vehicleId}
         basePath="/drives"
+        parent={{ label: 'Drives', href: '/' }}
         emptyMessage={vehicleId === undefined ? NO_DRIVES_MESSAGE : NO_VEHICLE_DRIVES_MESSAGE}
       />
     </ListPage>

@@ -47,7 +47,6 @@ export default function RouteMap({ route }: { route: Route }): ReactNode {
       <div
         ref={containerRef}
         className={styles.map}
-
         role="group"
         aria-label="Map of the route, coloured by speed"
       />

@@ -14,12 +14,7 @@ import styles from './pulls.module.css';
 export default function ComparePullsDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { drive, overview } = useOpenDrive().detail;
   const [slots, setSlots] = useState(() =>
-    createInitialSlots(
-      overview.highlights
-        .filter(isPull)
-
-        .map((pull) => ({ drive, pull })),
-    ),
+    createInitialSlots(overview.highlights.filter(isPull).map((pull) => ({ drive, pull }))),
   );
 
   function handleToggle(drivePull: DrivePull): void {
@@ -32,7 +27,7 @@ export default function ComparePullsDialog({ onClose }: { onClose: () => void })
       <Dialog
         isWide
         title="Compare pulls"
-        description={`Boost, mixture and ignition angle against RPM, for up to ${MAX_COMPARED_PULL_COUNT} pulls.`}
+        description={`See how boost, mixture and ignition change with RPM in up to ${MAX_COMPARED_PULL_COUNT} pulls.`}
         onClose={onClose}
       >
         <div className={styles.columns}>

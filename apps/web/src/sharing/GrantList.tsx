@@ -12,9 +12,10 @@ import surfaces from '../ui/surfaces.module.css';
 import text from '../ui/text.module.css';
 import { useNow } from '../ui/useNow';
 import { RevocableItem } from './RevocableItem';
+import { getGrantsQueryKey } from './sharingQueryKeys';
 
 export function GrantList({ vehicleId }: { vehicleId: string }): ReactNode {
-  const queryKey = ['grants', vehicleId];
+  const queryKey = getGrantsQueryKey(vehicleId);
   const query = useQuery({
     queryKey,
     queryFn: () => apiClient.sendRequest(sharingEndpoints.listGrants, { params: { vehicleId } }),

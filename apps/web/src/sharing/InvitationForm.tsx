@@ -12,12 +12,13 @@ import { ApiForm } from '../forms/ApiForm';
 import { FormSwitchField, FormTextField } from '../forms/FormFields';
 import surfaces from '../ui/surfaces.module.css';
 import text from '../ui/text.module.css';
+import { getGrantsQueryKey } from './sharingQueryKeys';
 
 export function InvitationForm({ vehicleId }: { vehicleId: string }): ReactNode {
   const createGrant = useMutation({
     mutationFn: (body: GrantRequest) =>
       apiClient.sendRequest(sharingEndpoints.createGrant, { params: { vehicleId }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['grants', vehicleId] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getGrantsQueryKey(vehicleId) }),
   });
 
   return (

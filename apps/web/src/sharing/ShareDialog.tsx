@@ -14,13 +14,14 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchField } from '../ui/SwitchField';
 import { CreatedLink } from './CreatedLink';
 import { ShareLinkList } from './ShareLinkList';
+import { getShareLinksQueryKey } from './sharingQueryKeys';
 
 export function ShareDialog({ driveId, onClose }: { driveId: string; onClose: () => void }): ReactNode {
   const [request, setRequest] = useState<ShareLinkRequest>({ expiresInDays: 7, includeRoute: false });
   const creation = useMutation({
     mutationFn: () =>
       apiClient.sendRequest(sharingEndpoints.createShareLink, { params: { driveId }, body: request }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['shareLinks', driveId] }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: getShareLinksQueryKey(driveId) }),
   });
 
   function handleRevoked(shareLinkId: string): void {

@@ -11,6 +11,7 @@ import surfaces from '../ui/surfaces.module.css';
 import text from '../ui/text.module.css';
 import { useNow } from '../ui/useNow';
 import { RevocableItem } from './RevocableItem';
+import { getShareLinksQueryKey } from './sharingQueryKeys';
 
 interface ShareLinkListProps {
   driveId: string;
@@ -18,7 +19,7 @@ interface ShareLinkListProps {
 }
 
 export function ShareLinkList({ driveId, onRevoked }: ShareLinkListProps): ReactNode {
-  const queryKey = ['shareLinks', driveId];
+  const queryKey = getShareLinksQueryKey(driveId);
   const query = useQuery({
     queryKey,
     queryFn: () => apiClient.sendRequest(sharingEndpoints.listShareLinks, { params: { driveId } }),

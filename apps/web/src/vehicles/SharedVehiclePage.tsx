@@ -6,18 +6,21 @@ import { DriveList } from '../drives/DriveList';
 import { StatusMessage } from '../ui/StatusMessage';
 import { VehiclePage } from './VehiclePage';
 
+const PARENT_PAGE = { label: 'Shared with me', href: '/shared' };
+
 export function SharedVehiclePage({ vehicleId }: { vehicleId: string }): ReactNode {
   return (
     <VehiclePage
       query={useSharedVehicles()}
       vehicleId={vehicleId}
-      parent={{ label: 'Shared with me', href: '/shared' }}
+      parent={PARENT_PAGE}
       getSubtitle={({ ownerEmail }) => `Shared by ${ownerEmail} · View only`}
     >
       {({ id }) => (
         <DriveList
           vehicleId={id}
           basePath="/shared/drives"
+          parent={PARENT_PAGE}
           emptyMessage={
             <StatusMessage
               icon={ChartLine}

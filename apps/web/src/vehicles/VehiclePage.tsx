@@ -6,6 +6,7 @@ import { QueryView } from '../api/QueryView';
 import { ListPage } from '../layout/ListPage';
 import { NotFoundPage } from '../layout/NotFoundPage';
 import { Skeleton } from '../ui/Skeleton';
+import { VEHICLE_UNAVAILABLE_TEXT } from './vehicleUnavailableText';
 
 interface VehiclePageProps<Item> {
   query: UseQueryResult<{ vehicles: Item[] }>;
@@ -25,13 +26,7 @@ export function VehiclePage<Item extends Vehicle>({
 }: VehiclePageProps<Item>): ReactNode {
   function renderVehicle(vehicle: Item | undefined): ReactNode {
     if (vehicle === undefined) {
-      return (
-        <NotFoundPage
-          title="Vehicle not available"
-          description="It was deleted, or this account no longer has access to it."
-          parent={parent}
-        />
-      );
+      return <NotFoundPage {...VEHICLE_UNAVAILABLE_TEXT} parent={parent} />;
     }
     return (
       <ListPage title={vehicle.name} subtitle={getSubtitle(vehicle)} parent={parent}>
