@@ -32,7 +32,7 @@ test('signing in offline says so and keeps what was typed', async ({ page, conte
 
   await dashboard.submitForm({ 'E-mail': 'owner@example.com', Password: TEST_PASSWORD }, 'Sign in');
 
-  await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   await expect(page.getByLabel('E-mail')).toHaveValue('owner@example.com');
 });
 

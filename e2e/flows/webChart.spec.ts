@@ -121,7 +121,7 @@ test('the zoom and the channels survive a reload', async ({ page }) => {
   ]);
 });
 
-test('the viewer’s units apply, and survive a reload', async ({ page }) => {
+test("the viewer's units apply, and survive a reload", async ({ page }) => {
   await page.getByRole('button', { name: 'Units and appearance' }).click();
   await page.getByRole('radio', { name: 'Imperial' }).check();
 

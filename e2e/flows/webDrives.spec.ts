@@ -59,7 +59,7 @@ test('a list that failed to load can be retried', async ({ page, dashboard, owne
   await uploadKnownDrive(owner, { name: 'Morning drive' });
   await page.route('**/api/drives', (route) => route.abort());
   await dashboard.openPath('/');
-  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
   await page.unroute('**/api/drives');
 
   await page.getByRole('button', { name: 'Try again' }).click();
@@ -83,7 +83,7 @@ test('the first chart needs no samples, and failed samples can be retried', asyn
   await expect(page.getByRole('button', { name: 'RPM 4000' })).toBeVisible();
 });
 
-test('another user’s drive is not available', async ({ page, dashboard, mechanic }) => {
+test("another user's drive is not available", async ({ page, dashboard, mechanic }) => {
   dashboard.allowFailedRequests(404);
   const drive = await uploadKnownDrive(mechanic);
 

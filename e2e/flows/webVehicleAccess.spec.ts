@@ -18,7 +18,7 @@ test('an invitation is listed, and empties the form', async ({ page, dashboard, 
 });
 
 const REFUSALS = [
-  { description: 'the owner’s own address', email: 'owner@example.com', status: 422, message: /own/ },
+  { description: "the owner's own address", email: 'owner@example.com', status: 422, message: /own/ },
   { description: 'a duplicate', email: 'mechanic@example.com', status: 409, message: /already/ },
 ];
 
@@ -85,7 +85,7 @@ test('a grantee opens a shared drive, read-only', async ({ page, dashboard, owne
   await expect(page.getByRole('button', { name: 'Share link' })).toHaveCount(0);
 });
 
-test('a revoked vehicle is gone at the grantee’s next request', async ({
+test("a revoked vehicle is gone at the grantee's next request", async ({
   page,
   dashboard,
   owner,

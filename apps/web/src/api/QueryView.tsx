@@ -53,7 +53,7 @@ export function QueryView<Data>({
     <StatusMessage
       isPage={isPage}
       icon={CloudOff}
-      title="Can’t load this right now"
+      title="Can't load this right now"
       description={describeError(error)}
     >
       {retryButton}

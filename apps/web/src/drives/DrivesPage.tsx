@@ -12,7 +12,7 @@ const NO_DRIVES_MESSAGE = (
   <StatusMessage
     icon={ChartLine}
     title="No drives yet"
-    description="Sign in to the phone app with this account and turn on sync. Drives of someone else’s car are under Shared with me."
+    description="Sign in to the phone app with this account and turn on sync. Drives of someone else's car are under Shared with me."
   >
     <ButtonLink href="/shared">Go to Shared with me</ButtonLink>
   </StatusMessage>

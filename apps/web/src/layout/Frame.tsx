@@ -36,7 +36,7 @@ export function Frame({ navigation, accountMenu, children }: FrameProps): ReactN
         {children}
       </main>
       <footer className={styles.footer}>
-        Not a certified instrument · Not affiliated with the ECU’s maker
+        Not a certified instrument · Not affiliated with the ECU's maker
       </footer>
     </div>
   );

@@ -41,7 +41,7 @@ export function DriveSelect({ vehicleId, openDriveId, value, onChange }: DriveSe
         </Button>
       )}
       {query.isError && (
-        <Notice title="Can’t list the other drives" detail={describeError(query.error)}>
+        <Notice title="Can't list the other drives" detail={describeError(query.error)}>
           <Button onClick={() => void query.refetch()}>Try again</Button>
         </Notice>
       )}

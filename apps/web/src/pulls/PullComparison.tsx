@@ -42,7 +42,7 @@ export function PullComparison({ slots, onToggle }: PullSlotsProps): ReactNode {
   return (
     <div className={styles.comparison}>
       {failedQueries[0] && (
-        <Notice title="Can’t load a pull" detail={describeError(failedQueries[0].error)}>
+        <Notice title="Can't load a pull" detail={describeError(failedQueries[0].error)}>
           <Button onClick={() => failedQueries.forEach((query) => void query.refetch())}>Try again</Button>
         </Notice>
       )}

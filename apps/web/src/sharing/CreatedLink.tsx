@@ -27,7 +27,7 @@ export function CreatedLink({ url }: { url: string }): ReactNode {
       {copy.isError && (
         <ErrorText message="The browser did not allow copying. Select the link and copy it." />
       )}
-      <p className={text.caption}>Copy it now. For your privacy, it can’t be shown again.</p>
+      <p className={text.caption}>Copy it now. For your privacy, it can't be shown again.</p>
     </div>
   );
 }

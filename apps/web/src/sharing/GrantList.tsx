@@ -35,7 +35,7 @@ export function GrantList({ vehicleId }: { vehicleId: string }): ReactNode {
           <div className={surfaces.row}>{grantee}</div>
         ) : (
           <RevocableItem
-            consequence="They lose access to this car’s drives at once."
+            consequence="They lose access to this car's drives at once."
             queryKey={queryKey}
             sendRevocation={() =>
               apiClient.sendRequest(sharingEndpoints.revokeGrant, { params: { grantId: grant.id } })

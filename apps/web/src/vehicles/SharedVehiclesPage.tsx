@@ -10,13 +10,13 @@ import { VehicleGrid } from './VehicleGrid';
 export function SharedVehiclesPage(): ReactNode {
   const email = useSession(({ user }) => user?.email);
   return (
-    <ListPage title="Shared with me" subtitle="You can view these vehicles’ drives, and change nothing.">
+    <ListPage title="Shared with me" subtitle="You can view these vehicles' drives, and change nothing.">
       <VehicleGrid
         query={useSharedVehicles()}
         emptyMessage={{
           icon: Users,
           title: 'Nothing shared with you yet',
-          description: `Ask the car’s owner to invite ${email}.`,
+          description: `Ask the car's owner to invite ${email}.`,
         }}
       >
         {(vehicle) => (
