@@ -27,7 +27,8 @@ function getSample(minuteIndex: number, index: number) {
 
 function buildChunk(minuteIndex: number): SampleChunk {
   const samples = Array.from({ length: SAMPLES_PER_CHUNK }, (_, index) => getSample(minuteIndex, index));
-  const columns = Object.keys(samples[0]).map((key) => [key, samples.map((sample) => sample[key])]);
+  const columnKeys = Object.keys(getSample(0, 0)) as (keyof ReturnType<typeof getSample>)[];
+  const columns = columnKeys.map((key) => [key, samples.map((sample) => sample[key])]);
   return { sampleCount: SAMPLES_PER_CHUNK, columns: Object.fromEntries(columns) };
 }
 

@@ -146,7 +146,7 @@ export function declareWebStateTests(inspectState: (state: VisitedState) => Prom
       ['vehicle-unavailable', `/shared/${unknownId}`, 'Vehicle not available'],
       ['drives-vehicle-unavailable', `/?vehicle=${unknownId}`, 'Vehicle not available'],
       ['page-not-found', '/unknown', 'Page not found'],
-    ]) {
+    ] as const) {
       await dashboard.openPath(path);
       await visitState(name, page.getByText(text));
     }
@@ -155,7 +155,7 @@ export function declareWebStateTests(inspectState: (state: VisitedState) => Prom
       ['drives', '/'],
       ['drive', `/drives/${unknownId}`],
       ['vehicles', '/vehicles'],
-    ]) {
+    ] as const) {
       await page.route('**/api/**', () => undefined);
       await Promise.all([page.waitForRequest('**/api/**'), dashboard.openPath(path)]);
       await visitState(`${name}-loading`, page.getByRole('heading'));

@@ -27,7 +27,7 @@ export async function createDashboard(page: Page, serverUrl: string) {
   /** Moves the mouse to `fraction` of the width of the lanes. */
   async function hoverChart(fraction: number) {
     await chartCursor.scrollIntoViewIfNeeded();
-    const { x, y, width, height } = await chartCursor.boundingBox();
+    const { x, y, width, height } = (await chartCursor.boundingBox())!;
     await page.mouse.move(x + width * fraction, y + height / 2, { steps: 2 });
   }
 
