@@ -5,7 +5,7 @@ import { launchSignedInPhone } from '../support/phone/launchSignedInPhone';
 import { storePhoneDrive } from '../support/phone/phoneDrives';
 import { setOnline } from '../support/phone/phoneState';
 import { rememberInterface } from '../support/phone/rememberInterface';
-import { uploadKnownDrive } from '../support/webDrives';
+import { uploadKnownDrive } from '../support/web/webDrives';
 
 test('acceptance check 8: offline sync', async ({ page, phone, laptop, server, owner }) => {
   await launchSignedInPhone(phone, server, owner);

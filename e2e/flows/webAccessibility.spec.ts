@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { declareWebStateTests } from '../support/webStates';
-import { LAPTOP_VIEWPORT, webTest as test } from '../support/webTest';
+import { declareWebStateTests } from '../support/web/webStates';
+import { LAPTOP_VIEWPORT, webTest as test } from '../support/web/webTest';
 
 const VARIANTS = [
   { colorScheme: 'dark', viewport: LAPTOP_VIEWPORT, hasLongContent: false },

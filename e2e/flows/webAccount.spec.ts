@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../apps/server/test/testData';
-import { webTest as test } from '../support/webTest';
+import { webTest as test } from '../support/web/webTest';
 
 test('signing in by keyboard leads to the page that was asked for', async ({ page, dashboard, owner }) => {
   await dashboard.openPath('/vehicles');

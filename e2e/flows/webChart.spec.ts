@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import { MAP_TILE_ORIGIN } from '../support/serverTest';
-import { uploadKnownDrive } from '../support/webDrives';
-import { LAPTOP_VIEWPORT, webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { LAPTOP_VIEWPORT, webTest as test } from '../support/web/webTest';
 
 test.use({ viewport: LAPTOP_VIEWPORT });
 

@@ -2,8 +2,8 @@ import { syncEndpoints } from '@engine-telemetry/core/api/syncEndpoints';
 import { expect } from '@playwright/test';
 
 import { buildChunks } from '../../apps/server/test/testData';
-import { uploadKnownDrive } from '../support/webDrives';
-import { webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { webTest as test } from '../support/web/webTest';
 
 test.beforeEach(({ dashboard, owner }) => dashboard.signIn(owner));
 

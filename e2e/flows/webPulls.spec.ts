@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { uploadKnownDrive } from '../support/webDrives';
-import { LAPTOP_VIEWPORT, webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { LAPTOP_VIEWPORT, webTest as test } from '../support/web/webTest';
 
 test.use({ viewport: LAPTOP_VIEWPORT });
 

@@ -2,8 +2,8 @@ import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
 import { expect } from '@playwright/test';
 
 import { MAP_TILE_ORIGIN } from '../support/serverTest';
-import { uploadKnownDrive } from '../support/webDrives';
-import { webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { webTest as test } from '../support/web/webTest';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1_000;
 const COORDINATE_PATTERN = /52\.07|-1\.03/;

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { uploadKnownDrive } from '../support/webDrives';
-import { webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { webTest as test } from '../support/web/webTest';
 
 const NAMES = ['<img src=x onerror=alert(1)>', '</script></title><b>$& {a|b}', 'First line\nsecond line'];
 

@@ -1,8 +1,8 @@
 import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
 import { expect } from '@playwright/test';
 
-import { uploadKnownDrive } from '../support/webDrives';
-import { webTest as test } from '../support/webTest';
+import { uploadKnownDrive } from '../support/web/webDrives';
+import { webTest as test } from '../support/web/webTest';
 
 test('an invitation is listed, and empties the form', async ({ page, dashboard, owner }) => {
   await owner.uploadVehicle();

@@ -1,3 +1,3 @@
-import { declareWebStateTests } from '../support/webStates';
+import { declareWebStateTests } from '../support/web/webStates';
 
 declareWebStateTests(({ name, captureScreen }) => captureScreen(name));

@@ -2,7 +2,7 @@ import { mergeTests } from '@playwright/test';
 
 import { createPhone, phoneTest, type Phone } from './phone/phoneTest';
 import { serverTest } from './serverTest';
-import { createDashboard, LAPTOP_VIEWPORT, type Dashboard } from './webTest';
+import { createDashboard, LAPTOP_VIEWPORT, type Dashboard } from './web/webTest';
 
 export const multiDeviceTest = mergeTests(phoneTest, serverTest).extend<{
   laptop: Dashboard;

@@ -1,7 +1,7 @@
 import { sharingEndpoints } from '@engine-telemetry/core/api/sharingEndpoints';
 import { expect, type Locator } from '@playwright/test';
 
-import { TEST_PASSWORD } from '../../apps/server/test/testData';
+import { TEST_PASSWORD } from '../../../apps/server/test/testData';
 import { uploadKnownDrive } from './webDrives';
 import { uploadSampleData } from './webSampleData';
 import { webTest, type Dashboard } from './webTest';

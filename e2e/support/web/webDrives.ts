@@ -1,8 +1,8 @@
 import type { SampleChunk } from '@engine-telemetry/core/drives/sampleChunk';
 import { SAMPLES_PER_CHUNK } from '@engine-telemetry/core/drives/sampleTiming';
 
-import { buildDriveUpload, type DriveUploadOptions } from '../../apps/server/dev/buildDriveUpload';
-import type { TestAccount } from '../../apps/server/test/testAccount';
+import { buildDriveUpload, type DriveUploadOptions } from '../../../apps/server/dev/buildDriveUpload';
+import type { TestAccount } from '../../../apps/server/test/testAccount';
 
 const MINUTE_COUNT = 5;
 

@@ -1,8 +1,8 @@
 import { generateDrive } from '@engine-telemetry/core/dev/generateDrive';
 
-import { buildDriveUpload, type DriveUploadOptions } from '../../apps/server/dev/buildDriveUpload';
-import type { TestAccount } from '../../apps/server/test/testAccount';
-import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from './longContent';
+import { buildDriveUpload, type DriveUploadOptions } from '../../../apps/server/dev/buildDriveUpload';
+import type { TestAccount } from '../../../apps/server/test/testAccount';
+import { LONG_DRIVE_NAME, LONG_VEHICLE_NAME } from '../longContent';
 
 const HOUR_MS = 3_600_000;
 

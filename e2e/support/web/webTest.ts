@@ -4,9 +4,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { IMPERIAL_UNITS, METRIC_UNITS } from '@engine-telemetry/core/telemetry/units';
 import { expect, type Page } from '@playwright/test';
 
-import type { TestAccount } from '../../apps/server/test/testAccount';
-import { TEST_PASSWORD } from '../../apps/server/test/testData';
-import { MAP_TILE_ORIGIN, serverTest } from './serverTest';
+import type { TestAccount } from '../../../apps/server/test/testAccount';
+import { TEST_PASSWORD } from '../../../apps/server/test/testData';
+import { MAP_TILE_ORIGIN, serverTest } from '../serverTest';
 
 export const LAPTOP_VIEWPORT = { width: 1440, height: 900 };
 
