@@ -3,7 +3,7 @@ import { getSpanMs } from '@engine-telemetry/core/chart/viewport';
 import { getRangeStatistics } from '@engine-telemetry/core/drives/rangeStatistics';
 import { formatElapsedTenths } from '@engine-telemetry/core/format/durations';
 import { CHANNELS } from '@engine-telemetry/core/telemetry/channels';
-import { formatChannelValue } from '@engine-telemetry/core/telemetry/units';
+import { formatChannelValue, getUnitSuffix } from '@engine-telemetry/core/telemetry/units';
 import { X, ZoomIn } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -13,7 +13,6 @@ import { Button } from '../ui/Button';
 import { ItemText } from '../ui/ItemText';
 import surfaces from '../ui/surfaces.module.css';
 import table from '../ui/table.module.css';
-import { getUnitLabel } from './getUnitLabel';
 import { useLoadState, useOpenDrive, useViewState } from './openDrive';
 import { getSelectedSamples, getSelectedTimes, zoomToSelection } from './viewState';
 
@@ -68,7 +67,7 @@ export function SelectionCard(): ReactNode {
             return (
               <tr key={channelKey}>
                 <th scope="row" style={{ color: getChannelColor(channelKey) }}>
-                  {CHANNELS[channelKey].shortLabel} <small>{getUnitLabel(channelKey, units)}</small>
+                  {CHANNELS[channelKey].shortLabel} <small>{getUnitSuffix(channelKey, units)}</small>
                 </th>
                 {STATISTIC_KEYS.map((key) => (
                   <td key={key}>{formatChannelValue(channelKey, statistics?.[key] ?? null, units)}</td>

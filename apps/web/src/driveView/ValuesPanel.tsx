@@ -1,13 +1,12 @@
 import { getRecordedChannels, toggleLaneKey } from '@engine-telemetry/core/chart/chartChannels';
 import { CHANNELS, type ChannelKey } from '@engine-telemetry/core/telemetry/channels';
-import { formatChannelValue } from '@engine-telemetry/core/telemetry/units';
+import { formatChannelValue, getUnitSuffix } from '@engine-telemetry/core/telemetry/units';
 import { clsx } from 'clsx';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { useUnits } from '../preferences/usePreferences';
 import { getChannelColor } from '../theme/applyTheme';
-import { getUnitLabel } from './getUnitLabel';
 import { useCursorValues, useOpenDrive, useViewState } from './openDrive';
 import styles from './ValuesPanel.module.css';
 
@@ -35,7 +34,7 @@ export function ValuesPanel(): ReactNode {
         </span>{' '}
         <strong>
           {formatChannelValue(channelKey, values?.[channelKey] ?? null, units)}
-          <small> {getUnitLabel(channelKey, units)}</small>
+          <small> {getUnitSuffix(channelKey, units)}</small>
         </strong>
       </button>
     );
