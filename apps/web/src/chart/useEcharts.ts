@@ -15,9 +15,11 @@ export function useEcharts(
   const instanceRef = useRef<EChartsType>(null);
 
   useLayoutEffect(() => {
-    if (instanceRef.current === null)
+    if (instanceRef.current === null) {
       instanceRef.current = init(containerRef.current, null, { width, height });
-    else instanceRef.current.resize({ width, height });
+    } else {
+      instanceRef.current.resize({ width, height });
+    }
   }, [containerRef, width, height]);
 
   useLayoutEffect(
