@@ -14,7 +14,7 @@ export function SharedVehiclePage({ vehicleId }: { vehicleId: string }): ReactNo
       query={useSharedVehicles()}
       vehicleId={vehicleId}
       parent={PARENT_PAGE}
-      getSubtitle={({ ownerEmail }) => `Shared by ${ownerEmail} · View only`}
+      getSubtitle={({ ownerEmail }) => `Shared by ${ownerEmail} · Read-only`}
     >
       {({ id }) => (
         <DriveList
