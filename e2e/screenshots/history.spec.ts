@@ -149,7 +149,7 @@ test('route map', async ({ page, phone, captureState }) => {
   await captureState('route-offline', 'Map unavailable');
 });
 
-test('Storage', async ({ page, phone, hasLongContent, captureState }) => {
+test('Storage', async ({ phone, hasLongContent, captureState }) => {
   await phone.launchApp();
   await phone.openRoute('/settings/storage');
   await captureState('storage-empty', 'No drives on this phone');
