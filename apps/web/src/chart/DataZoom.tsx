@@ -4,7 +4,7 @@ import {
   getTimeAtFraction,
   MIN_VIEWPORT_SPAN_MS,
 } from '@engine-telemetry/core/chart/viewport';
-import { DataZoomComponent, type DataZoomComponentOption } from 'echarts/components';
+import { DataZoomComponent, GridSimpleComponent, type DataZoomComponentOption } from 'echarts/components';
 import { use as registerExtensions } from 'echarts/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 
@@ -13,7 +13,7 @@ import type { Size } from '../ui/useElementSize';
 import styles from './chart.module.css';
 import { useEcharts } from './useEcharts';
 
-registerExtensions([DataZoomComponent]);
+registerExtensions([DataZoomComponent, GridSimpleComponent]);
 
 const DATA_ZOOM_OPTIONS = {
   inside: { moveOnMouseMove: 'shift', preventDefaultMouseMove: false },

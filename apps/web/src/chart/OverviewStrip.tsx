@@ -23,16 +23,20 @@ function ViewportWindow({ sampleCount, width }: { sampleCount: number; width: nu
   );
 }
 
-/** The whole drive, with the viewport as a window that a dataZoom slider moves and resizes. */
-export function OverviewStrip({ width }: { width: number }): ReactNode {
+function OverviewPlot({ width }: { width: number }): ReactNode {
   const { detail } = useOpenDrive();
   const theme = useTheme();
-  const hasPainted = useHasPainted();
-
-  const plotOption = useMemo(
+  const option = useMemo(
     () => buildOverviewStripOption({ ...getChartSource(detail), width, height: HEIGHT }, theme),
     [detail, width, theme],
   );
+  return <Plot option={option} width={width} height={HEIGHT} />;
+}
+
+/** The whole drive, with the viewport as a window that a dataZoom slider moves and resizes. */
+export function OverviewStrip({ width }: { width: number }): ReactNode {
+  const { detail } = useOpenDrive();
+  const hasPainted = useHasPainted();
 
   return (
     <div
@@ -41,7 +45,7 @@ export function OverviewStrip({ width }: { width: number }): ReactNode {
       role="img"
       aria-label="Overview of the whole drive"
     >
-      {hasPainted && <Plot option={plotOption} width={width} height={HEIGHT} />}
+      {hasPainted && <OverviewPlot width={width} />}
       <ViewportWindow sampleCount={detail.drive.sampleCount} width={width} />
       <LazyDataZoom type="slider" width={width} height={HEIGHT} />
     </div>

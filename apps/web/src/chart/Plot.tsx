@@ -1,5 +1,5 @@
+import { installLineShape } from '@engine-telemetry/core/chart/lineShape';
 import type { PlotOption } from '@engine-telemetry/core/chart/plotOption';
-import { LineChart } from 'echarts/charts';
 import { GraphicComponent } from 'echarts/components';
 import { use as registerExtensions } from 'echarts/core';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import type { Size } from '../ui/useElementSize';
 import styles from './chart.module.css';
 import { useEcharts } from './useEcharts';
 
-registerExtensions([LineChart, GraphicComponent]);
+registerExtensions([GraphicComponent, installLineShape]);
 
 /** Draws one of core's chart options over its positioned parent. */
 export function Plot({ option, width, height }: Size & { option: PlotOption }): ReactNode {
@@ -17,7 +17,7 @@ export function Plot({ option, width, height }: Size & { option: PlotOption }): 
 
   // A layout effect draws the lines in the same frame as their labels.
   useLayoutEffect(() => {
-    instanceRef.current?.setOption(option, { replaceMerge: ['series', 'graphic'] });
+    instanceRef.current?.setOption(option, { replaceMerge: ['graphic'] });
   }, [instanceRef, option]);
 
   return <div ref={containerRef} className={styles.layer} />;

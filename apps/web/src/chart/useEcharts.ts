@@ -1,11 +1,10 @@
-import { GridSimpleComponent } from 'echarts/components';
 import { init, use as registerExtensions, type EChartsType } from 'echarts/core';
 import { CanvasRenderer } from 'echarts/renderers';
 import { useLayoutEffect, useRef, type RefObject } from 'react';
 
 import type { Size } from '../ui/useElementSize';
 
-registerExtensions([CanvasRenderer, GridSimpleComponent]);
+registerExtensions([CanvasRenderer]);
 
 /** Keeps an echarts instance of the given size in `containerRef`. The result is set before the caller's effects run. */
 export function useEcharts(

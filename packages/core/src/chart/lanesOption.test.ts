@@ -1,6 +1,5 @@
 /** These tests read the SVG that echarts renders, because a point can be in an option and still not be drawn. */
-import { LineChart } from 'echarts/charts';
-import { GraphicComponent, GridComponent } from 'echarts/components';
+import { GraphicComponent } from 'echarts/components';
 import * as echarts from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 import * as fc from 'fast-check';
@@ -14,10 +13,11 @@ import { MAX_SAMPLE_COUNT } from '../drives/sampleTiming';
 import { THEMES } from '../theme/tokens';
 import { buildLaneChart, getSamplesToDraw } from './laneChart';
 import { buildLanesOption, buildOverviewStripOption } from './lanesOption';
+import { installLineShape } from './lineShape';
 import type { PlotOption } from './plotOption';
 import { getFractionAtTime, getFullViewport, zoomViewport } from './viewport';
 
-echarts.use([LineChart, GridComponent, GraphicComponent, SVGRenderer]);
+echarts.use([GraphicComponent, installLineShape, SVGRenderer]);
 
 const THEME = THEMES.dark;
 const HEIGHT = 100;
@@ -122,6 +122,14 @@ describe('buildLanesOption', () => {
     const vertices = getLineVertices(renderLane([4, 5, null, 4, 5]));
 
     expect(vertices.map(({ command, x }) => `${command}${x}`)).toEqual(['M0', 'L80', 'M240', 'L320']);
+  });
+
+  it('leaves a gap out of the area below the line', () => {
+    const areaPath = renderLane([4, 5, null, 4, 5]).find((path) =>
+      path.includes(`fill="${THEME.channelColors.oilPress}"`),
+    );
+
+    expect(areaPath).toContain('d="M0 100L0 97L80 23L80 100M240 100L240 97L320 23L320 100"');
   });
 
   it('draws a single sample between two gaps', () => {

@@ -1,4 +1,3 @@
-import type { LineSeriesOption } from 'echarts/charts';
 import type { GraphicComponentOption } from 'echarts/components';
 
 import { METRIC_UNITS } from '../telemetry/units';
@@ -8,13 +7,15 @@ import type { ChartPoint } from './downsampling';
 import { buildLaneChart, type Lane, type LaneChart, type LaneChartInput } from './laneChart';
 import { getLaneY } from './laneFrame';
 import { getLineEnvelope } from './lineEnvelope';
+import type { PixelPoint } from './lineShape';
 import {
-  ABOVE_SERIES_Z,
+  ABOVE_LINES_Z,
+  createArea,
   createBaseline,
-  createLineSeries,
+  createLine,
   createPlotOption,
   createRule,
-  type PixelPoint,
+  type PlotElement,
   type PlotOption,
 } from './plotOption';
 import { getFractionAtTime, getFullViewport } from './viewport';
@@ -23,7 +24,7 @@ const LINE_WIDTH = 1.4;
 /** A denser line has a width of 1, which keeps it legible and which a canvas rasterizes much faster. */
 const MAX_FULL_WIDTH_DENSITY = 0.09;
 const ENVELOPE_OUTLINE_STYLE = { width: 1, opacity: 0.5 };
-/** echarts skips a shorter line, which would hide a few samples between two gaps. */
+/** A shorter line is invisible, which would hide a few samples between two gaps. */
 const MIN_SEGMENT_WIDTH = 1;
 const AREA_OPACITY = 0.1;
 const THRESHOLD_DASH = [3, 3];
@@ -60,26 +61,19 @@ function getPixelPoints(chart: LaneChart, lane: Lane, points: ChartPoint[]): Pix
   return pixelPoints;
 }
 
-function createLaneSeries(chart: LaneChart, lane: Lane, color: string): LineSeriesOption[] {
-  const { channelKey, points, trendPoints } = lane;
-  const pixelPoints = getPixelPoints(chart, lane, points);
-  const areaStyle = { color, opacity: AREA_OPACITY, origin: lane.plotBottom };
-  if (trendPoints === null) {
+function createLaneLines(chart: LaneChart, lane: Lane, color: string): PlotElement[] {
+  const pixelPoints = getPixelPoints(chart, lane, lane.points);
+  const areaStyle = { color, opacity: AREA_OPACITY };
+  if (lane.trendPoints === null) {
     const width = lane.density > MAX_FULL_WIDTH_DENSITY ? 1 : LINE_WIDTH;
-    return [{ ...createLineSeries(channelKey, pixelPoints, { color, width }), areaStyle }];
+    return [createArea(pixelPoints, lane.plotBottom, areaStyle), createLine(pixelPoints, { color, width })];
   }
-
   const outline = getLineEnvelope(pixelPoints);
   return [
     // The area of a closed outline is its inside.
-    {
-      ...createLineSeries(`${channelKey}Envelope`, outline, { color, ...ENVELOPE_OUTLINE_STYLE }),
-      areaStyle,
-    },
-    createLineSeries(`${channelKey}Trend`, getPixelPoints(chart, lane, trendPoints), {
-      color,
-      width: LINE_WIDTH,
-    }),
+    createArea(outline, lane.plotBottom, areaStyle),
+    createLine(outline, { color, ...ENVELOPE_OUTLINE_STYLE }),
+    createLine(getPixelPoints(chart, lane, lane.trendPoints), { color, width: LINE_WIDTH }),
   ];
 }
 
@@ -114,7 +108,7 @@ function createAlertMarker(x: number, y: number, theme: Theme): GraphicComponent
   return {
     type: 'circle',
     silent: true,
-    z: ABOVE_SERIES_Z,
+    z: ABOVE_LINES_Z,
     shape: { cx: x, cy: y, r: ALERT_MARKER_RADIUS },
     style: { fill: theme.colors.danger, stroke: theme.colors.surface, lineWidth: 1 },
   };
@@ -138,9 +132,10 @@ function createLaneGraphics(chart: LaneChart, lane: Lane, theme: Theme): Graphic
 /** Returns the option that draws the lines, gaps, alert thresholds and alert events of `chart`. */
 export function buildLanesOption(chart: LaneChart, theme: Theme): PlotOption {
   return createPlotOption(
-    chart,
-    chart.lanes.flatMap((lane) => createLaneSeries(chart, lane, theme.channelColors[lane.channelKey])),
-    chart.lanes.flatMap((lane) => createLaneGraphics(chart, lane, theme)),
+    chart.lanes.flatMap((lane) => [
+      ...createLaneLines(chart, lane, theme.channelColors[lane.channelKey]),
+      ...createLaneGraphics(chart, lane, theme),
+    ]),
   );
 }
 
@@ -159,13 +154,12 @@ export function buildOverviewStripOption(
     units: METRIC_UNITS,
   });
   const chart = { ...coarseChart, width: input.width };
-  return createPlotOption(
-    chart,
-    chart.lanes.flatMap((lane) =>
-      createLaneSeries(chart, { ...lane, trendPoints: null }, theme.colors.textMuted),
+  return createPlotOption([
+    ...chart.lanes.flatMap((lane) =>
+      createLaneLines(chart, { ...lane, trendPoints: null }, theme.colors.textMuted),
     ),
-    input.alertEvents.map(({ elapsedMs }) =>
+    ...input.alertEvents.map(({ elapsedMs }) =>
       createAlertMarker(getX(chart, elapsedMs), ALERT_MARKER_RADIUS, theme),
     ),
-  );
+  ]);
 }

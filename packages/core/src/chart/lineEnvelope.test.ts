@@ -1,5 +1,5 @@
 import { getLineEnvelope } from './lineEnvelope';
-import type { PixelPoint } from './plotOption';
+import type { PixelPoint } from './lineShape';
 
 /** Alternates between y = 10 and y = 20 from x = 0 to x = 100. */
 const OSCILLATION = Array.from({ length: 101 }, (_value, x): PixelPoint => [x, x % 2 === 0 ? 10 : 20]);

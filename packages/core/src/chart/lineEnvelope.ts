@@ -1,17 +1,27 @@
 /** Turns a line that oscillates too fast to read into the outline of the band that it covers. */
-import type { PixelPoint } from './plotOption';
+import type { PixelPoint } from './lineShape';
 
-/** The longest oscillation that is bridged, in points. A dense line has about one point per pixel. */
-const WINDOW_SIZE = 15;
+/** The longest oscillation that is bridged, in points; a power of two. A dense line has about one point per pixel. */
+const WINDOW_SIZE = 16;
 
-type SelectExtreme = (...values: number[]) => number;
+type SelectExtreme = (first: number, second: number) => number;
+
+/** Returns the extreme of each run of `WINDOW_SIZE` consecutive values, by doubling the run's length in each pass. */
+function getWindowExtremes(values: number[], selectExtreme: SelectExtreme): number[] {
+  const extremes = values.slice();
+  for (let runLength = 1; runLength < WINDOW_SIZE; runLength *= 2) {
+    for (let index = 0; index + runLength < extremes.length; index += 1) {
+      extremes[index] = selectExtreme(extremes[index] ?? NaN, extremes[index + runLength] ?? NaN);
+    }
+  }
+  return extremes.slice(0, values.length - WINDOW_SIZE + 1);
+}
 
 /** A morphological opening or closing: the first pass bridges oscillations, and the second narrows spikes again. */
 function getEdge(values: number[], selectOuter: SelectExtreme, selectInner: SelectExtreme): number[] {
-  const windowExtremes = Array.from({ length: values.length + WINDOW_SIZE - 1 }, (_value, endIndex) =>
-    selectOuter(...values.slice(Math.max(endIndex + 1 - WINDOW_SIZE, 0), endIndex + 1)),
-  );
-  return values.map((_value, index) => selectInner(...windowExtremes.slice(index, index + WINDOW_SIZE)));
+  const createPadding = (value = NaN): number[] => new Array<number>(WINDOW_SIZE - 1).fill(value);
+  const paddedValues = createPadding(values[0]).concat(values, createPadding(values.at(-1)));
+  return getWindowExtremes(getWindowExtremes(paddedValues, selectOuter), selectInner);
 }
 
 /** Omits the points inside a horizontal run, of which an edge mostly consists. */

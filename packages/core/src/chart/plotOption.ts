@@ -1,52 +1,54 @@
 /**
- * The parts that all chart options share. All lanes lie in one grid whose axes are in pixels, because echarts
- * lays out one grid much faster than one per lane. An app registers `LineChart`, `GridComponent` and
- * `GraphicComponent`, and draws the text itself.
+ * The parts that all chart options share. Lines are graphic elements at pixel positions and not series, because
+ * their points are already downsampled and scaled, and echarts' series pipeline would only repeat that work.
+ * An app registers `GraphicComponent` and `installLineShape`, and draws the text itself.
  */
-import type { LineSeriesOption } from 'echarts/charts';
-import type { GraphicComponentOption, GridComponentOption } from 'echarts/components';
-import type { ComposeOption } from 'echarts/core';
+import type { GraphicComponentOption } from 'echarts/components';
 
 import type { Theme } from '../theme/tokens';
 import type { LaneFrame } from './laneFrame';
+import { LINE_SHAPE_TYPE, type LineShape, type PixelPoint } from './lineShape';
 
-export type PlotOption = ComposeOption<LineSeriesOption | GridComponentOption | GraphicComponentOption> & {
-  series: LineSeriesOption[];
-  graphic: GraphicComponentOption[];
-};
-
-/** A null `y` breaks the line. */
-export type PixelPoint = [x: number, y: number | null];
-
-/** echarts draws line series at z 3. */
-export const ABOVE_SERIES_Z = 4;
-
-/** echarts neither clones a typed array nor inspects its items. NaN breaks the line. */
-function toCoordinates(points: PixelPoint[]): Float32Array {
-  const coordinates = new Float32Array(2 * points.length);
-  points.forEach((point, index) => {
-    coordinates[2 * index] = point[0];
-    coordinates[2 * index + 1] = point[1] ?? NaN;
-  });
-  return coordinates;
+interface LineElement {
+  type: typeof LINE_SHAPE_TYPE;
+  silent: true;
+  z: number;
+  shape: LineShape;
+  style: Record<string, string | number>;
 }
 
-export function createLineSeries(
-  id: string,
-  data: PixelPoint[],
-  style: { color: string; width: number; opacity?: number },
-): LineSeriesOption {
+export type PlotElement = GraphicComponentOption | LineElement;
+
+export type PlotOption = { animation: false; graphic: PlotElement[] };
+
+const LINE_Z = 1;
+export const ABOVE_LINES_Z = 2;
+
+export function createLine(
+  points: PixelPoint[],
+  { color, width, opacity = 1 }: { color: string; width: number; opacity?: number },
+): PlotElement {
   return {
-    id,
-    type: 'line',
-    // @ts-expect-error echarts reads a typed array with `dimensions` for any series, but its line type omits it.
-    data: toCoordinates(data),
-    dimensions: ['x', 'y'],
+    type: LINE_SHAPE_TYPE,
     silent: true,
-    clip: false,
-    showSymbol: false,
-    emphasis: { disabled: true },
-    lineStyle: { ...style, cap: 'round', join: 'round' },
+    z: LINE_Z,
+    shape: { source: { getPoints: () => points } },
+    style: { fill: 'none', stroke: color, lineWidth: width, lineCap: 'round', lineJoin: 'bevel', opacity },
+  };
+}
+
+/** Fills the area between `points` and `baselineY`. */
+export function createArea(
+  points: PixelPoint[],
+  baselineY: number,
+  { color, opacity }: { color: string; opacity: number },
+): PlotElement {
+  return {
+    type: LINE_SHAPE_TYPE,
+    silent: true,
+    z: LINE_Z,
+    shape: { source: { getPoints: () => points }, baselineY },
+    style: { fill: color, opacity },
   };
 }
 
@@ -67,17 +69,6 @@ export function createBaseline(
   return createRule({ x1: 0, y1: y, x2: width, y2: y }, theme.colors.border);
 }
 
-export function createPlotOption(
-  { width, height }: { width: number; height: number },
-  series: LineSeriesOption[],
-  graphic: GraphicComponentOption[],
-): PlotOption {
-  return {
-    animation: false,
-    grid: { left: 0, top: 0, right: 0, bottom: 0, outerBoundsMode: 'none' },
-    xAxis: { type: 'value', show: false, min: 0, max: width },
-    yAxis: { type: 'value', show: false, min: 0, max: height, inverse: true },
-    series,
-    graphic,
-  };
+export function createPlotOption(elements: PlotElement[]): PlotOption {
+  return { animation: false, graphic: elements };
 }

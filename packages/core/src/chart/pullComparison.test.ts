@@ -2,6 +2,7 @@ import type { Highlight } from '../drives/highlights/highlight';
 import type { PullCurve, PullCurves } from '../drives/highlights/pullCurve';
 import { METRIC_UNITS } from '../telemetry/units';
 import { THEMES } from '../theme/tokens';
+import { LINE_SHAPE_TYPE, type LineShape } from './lineShape';
 import { buildPullChart, buildPullComparisonOption, canComparePulls, getCurveValue } from './pullComparison';
 
 const STOCK_CURVE: PullCurve = [
@@ -52,11 +53,15 @@ describe('buildPullChart', () => {
 
 describe('buildPullComparisonOption', () => {
   it('keeps the colour of a slot when an earlier slot is free', () => {
-    const { series } = buildPullComparisonOption(buildChart(null, { boost: TUNED_CURVE })!, THEMES.dark);
+    const { graphic } = buildPullComparisonOption(buildChart(null, { boost: TUNED_CURVE })!, THEMES.dark);
 
-    expect(series.filter(({ data }) => data?.length !== 0).map(({ lineStyle }) => lineStyle?.color)).toEqual([
-      '#FF9F5A',
-    ]);
+    const drawnLines = graphic.filter(
+      (element) =>
+        element.type === LINE_SHAPE_TYPE &&
+        'shape' in element &&
+        (element.shape as LineShape).source.getPoints().length > 0,
+    );
+    expect(drawnLines).toMatchObject([{ style: { stroke: '#FF9F5A' } }]);
   });
 });
 

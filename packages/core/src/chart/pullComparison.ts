@@ -7,13 +7,7 @@ import type { UnitPreferences } from '../telemetry/units';
 import type { Theme } from '../theme/tokens';
 import { getRpmTicks, type AxisTick } from './axisTicks';
 import { buildLaneFrame, getLaneY, LANE_HEADER_HEIGHT, type LaneFrame } from './laneFrame';
-import {
-  createBaseline,
-  createLineSeries,
-  createPlotOption,
-  createRule,
-  type PlotOption,
-} from './plotOption';
+import { createBaseline, createLine, createPlotOption, createRule, type PlotOption } from './plotOption';
 
 /** Each compared pull takes a slot, which gives it its number and the colour of one of these channels. */
 const SLOT_COLOR_KEYS: readonly ChannelKey[] = ['coolantTemp', 'oilTemp', 'speed', 'knockLevel'];
@@ -101,10 +95,9 @@ export function getCurveValue(curve: PullCurve, rpm: number): number | null {
 }
 
 export function buildPullComparisonOption(chart: PullChart, theme: Theme): PlotOption {
-  const series = chart.lanes.flatMap((lane) =>
+  const curveLines = chart.lanes.flatMap((lane) =>
     lane.curves.map((curve, slotIndex) =>
-      createLineSeries(
-        `${lane.channelKey}-${slotIndex}`,
+      createLine(
         curve.map(([rpm, value]) => [getRpmX(chart, rpm), getLaneY(lane, value)]),
         { color: getSlotColor(slotIndex, theme), width: LINE_WIDTH },
       ),
@@ -118,5 +111,5 @@ export function buildPullComparisonOption(chart: PullChart, theme: Theme): PlotO
         createRule({ x1: x, y1: lane.plotTop, x2: x, y2: lane.plotBottom }, theme.colors.surfaceRaised),
       ),
   ]);
-  return createPlotOption(chart, series, gridLines);
+  return createPlotOption([...gridLines, ...curveLines]);
 }

@@ -1,10 +1,10 @@
+import { installLineShape } from '@engine-telemetry/core/chart/lineShape';
 import type { PlotOption } from '@engine-telemetry/core/chart/plotOption';
-import { LineChart } from 'echarts/charts';
-import { GraphicComponent, GridComponent } from 'echarts/components';
+import { GraphicComponent } from 'echarts/components';
 import { init, use as registerParts } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 
-registerParts([LineChart, GridComponent, GraphicComponent, SVGRenderer]);
+registerParts([GraphicComponent, installLineShape, SVGRenderer]);
 
 /**
  * echarts' hover styling for browsers. react-native-svg has no style sheets, and on Android it throws for
