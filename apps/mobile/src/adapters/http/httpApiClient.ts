@@ -21,7 +21,8 @@ export function createHttpApiClient({ serverUrl, fetch }: HttpOptions): ApiClien
   return createApiClient({
     baseUrl: serverUrl,
     createTimeoutSignal: (timeoutMs: number) => AbortSignal.timeout(timeoutMs),
-    gzipText: gzip,
+    // A low memLevel ends a block sooner, so each sample column gets a Huffman table that fits its digits.
+    gzipText: (text) => gzip(text, { memLevel: 4 }),
     async fetch(url, options) {
       const response = await fetch(url, options);
       return {
