@@ -12,6 +12,7 @@ import { getLineDensity, getTrendPoints } from './trend';
 import { containsTime, getSpanMs, type TimeRange } from './viewport';
 
 const PIXELS_PER_BUCKET = 2;
+const MAX_TREND_POINT_COUNT = 200;
 /** A denser line merges into a block. */
 const MAX_READABLE_DENSITY = 0.17;
 
@@ -112,7 +113,9 @@ export function buildLaneChart(input: LaneChartInput): LaneChart {
       label: isDense ? `${frame.label} trend` : frame.label,
       points,
       density,
-      trendPoints: isDense ? getTrendPoints(series, viewport, getBucketCount(width)) : null,
+      trendPoints: isDense
+        ? getTrendPoints(series, viewport, Math.min(getBucketCount(width), MAX_TREND_POINT_COUNT))
+        : null,
       gaps: findGaps(points, viewport),
       thresholds: [...thresholds].filter((value) => value >= frame.scale.min && value <= frame.scale.max),
       alertEvents: channelEvents.filter(({ elapsedMs }) => containsTime(viewport, elapsedMs)),

@@ -21,8 +21,10 @@ import {
 import { getFractionAtTime, getFullViewport } from './viewport';
 
 const LINE_WIDTH = 1.4;
-/** A denser line has a width of 1, which keeps it legible and which a canvas rasterizes much faster. */
+/** A denser line has a width of 1, which keeps it legible. */
 const MAX_FULL_WIDTH_DENSITY = 0.09;
+/** So does a line with more points, because a canvas rasterizes that width several times faster. */
+const MAX_FULL_WIDTH_POINT_COUNT = 400;
 const ENVELOPE_OUTLINE_STYLE = { width: 1, opacity: 0.5 };
 /** A shorter line is invisible, which would hide a few samples between two gaps. */
 const MIN_SEGMENT_WIDTH = 1;
@@ -65,7 +67,8 @@ function createLaneLines(chart: LaneChart, lane: Lane, color: string): PlotEleme
   const pixelPoints = getPixelPoints(chart, lane, lane.points);
   const areaStyle = { color, opacity: AREA_OPACITY };
   if (lane.trendPoints === null) {
-    const width = lane.density > MAX_FULL_WIDTH_DENSITY ? 1 : LINE_WIDTH;
+    const isThin = lane.density > MAX_FULL_WIDTH_DENSITY || pixelPoints.length > MAX_FULL_WIDTH_POINT_COUNT;
+    const width = isThin ? 1 : LINE_WIDTH;
     return [createArea(pixelPoints, lane.plotBottom, areaStyle), createLine(pixelPoints, { color, width })];
   }
   const outline = getLineEnvelope(pixelPoints);

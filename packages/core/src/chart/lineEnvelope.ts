@@ -4,36 +4,44 @@ import type { PixelPoint } from './lineShape';
 /** The longest oscillation that is bridged, in points; a power of two. A dense line has about one point per pixel. */
 const WINDOW_SIZE = 16;
 
-type SelectExtreme = (first: number, second: number) => number;
+/** The sign of the difference by which a value is more extreme than another: 1 selects maxima and -1 minima. */
+type Direction = 1 | -1;
 
-/** Returns the extreme of each run of `WINDOW_SIZE` consecutive values, by doubling the run's length in each pass. */
-function getWindowExtremes(values: number[], selectExtreme: SelectExtreme): number[] {
-  const extremes = values.slice();
+/** Replaces each value with the extreme of the `WINDOW_SIZE` values from it, doubling the run in each pass. */
+function applyWindowExtremes(values: Float64Array, direction: Direction): void {
   for (let runLength = 1; runLength < WINDOW_SIZE; runLength *= 2) {
-    for (let index = 0; index + runLength < extremes.length; index += 1) {
-      extremes[index] = selectExtreme(extremes[index] ?? NaN, extremes[index + runLength] ?? NaN);
+    for (let index = 0; index + runLength < values.length; index += 1) {
+      const laterValue = values[index + runLength] ?? NaN;
+      if ((laterValue - (values[index] ?? NaN)) * direction > 0) values[index] = laterValue;
     }
   }
-  return extremes.slice(0, values.length - WINDOW_SIZE + 1);
 }
 
 /** A morphological opening or closing: the first pass bridges oscillations, and the second narrows spikes again. */
-function getEdge(values: number[], selectOuter: SelectExtreme, selectInner: SelectExtreme): number[] {
-  const createPadding = (value = NaN): number[] => new Array<number>(WINDOW_SIZE - 1).fill(value);
-  const paddedValues = createPadding(values[0]).concat(values, createPadding(values.at(-1)));
-  return getWindowExtremes(getWindowExtremes(paddedValues, selectOuter), selectInner);
+function getEdge(yValues: number[], side: 'top' | 'bottom'): Float64Array {
+  const paddingLength = WINDOW_SIZE - 1;
+  const edge = new Float64Array(yValues.length + 2 * paddingLength).fill(
+    side === 'top' ? Infinity : -Infinity,
+  );
+  edge.set(yValues, paddingLength);
+  applyWindowExtremes(edge, side === 'top' ? -1 : 1);
+  applyWindowExtremes(edge, side === 'top' ? 1 : -1);
+  return edge.subarray(0, yValues.length);
 }
 
 /** Omits the points inside a horizontal run, of which an edge mostly consists. */
-function getEdgePoints(xValues: number[], yValues: number[]): PixelPoint[] {
-  return xValues
-    .map((x, index): PixelPoint => [x, yValues[index] ?? null])
-    .filter((point, index) => point[1] !== yValues[index - 1] || point[1] !== yValues[index + 1]);
+function getEdgePoints(xValues: number[], edge: Float64Array): PixelPoint[] {
+  const points: PixelPoint[] = [];
+  xValues.forEach((x, index) => {
+    const y = edge[index] ?? null;
+    if (y !== edge[index - 1] || y !== edge[index + 1]) points.push([x, y]);
+  });
+  return points;
 }
 
 function getSegmentOutline(xValues: number[], yValues: number[]): PixelPoint[] {
-  const topPoints = getEdgePoints(xValues, getEdge(yValues, Math.min, Math.max));
-  const bottomPoints = getEdgePoints(xValues, getEdge(yValues, Math.max, Math.min));
+  const topPoints = getEdgePoints(xValues, getEdge(yValues, 'top'));
+  const bottomPoints = getEdgePoints(xValues, getEdge(yValues, 'bottom'));
   return topPoints.concat(bottomPoints.reverse());
 }
 
