@@ -2,6 +2,7 @@
 import type { AlertEvent } from '../alerts/alertEvent';
 import type { DriveSamples } from '../drives/driveSamples';
 import { SAMPLE_INTERVAL_MS } from '../drives/sampleTiming';
+import { clampValue } from '../format/numbers';
 import type { ChannelKey } from '../telemetry/channels';
 import type { UnitPreferences } from '../telemetry/units';
 import { downsampleSeries, expandOverview, type ChartPoint, type UniformSeries } from './downsampling';
@@ -12,7 +13,9 @@ import { getLineDensity, getTrendPoints } from './trend';
 import { containsTime, getSpanMs, type TimeRange } from './viewport';
 
 const PIXELS_PER_BUCKET = 2;
-const MAX_TREND_POINT_COUNT = 200;
+/** Bounds the cost of a zoom step on a wide screen. */
+const MAX_BUCKET_COUNT = 360;
+const MAX_TREND_POINT_COUNT = 160;
 /** A denser line merges into a block. */
 const MAX_READABLE_DENSITY = 0.17;
 
@@ -53,7 +56,7 @@ export interface LaneChart {
 }
 
 function getBucketCount(width: number): number {
-  return Math.max(1, Math.round(width / PIXELS_PER_BUCKET));
+  return clampValue(Math.round(width / PIXELS_PER_BUCKET), 1, MAX_BUCKET_COUNT);
 }
 
 /** Returns the samples when those of `viewport` are loaded and would add detail to the overview at `width`. */
